@@ -1,0 +1,64 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ARRAY, ForeignKey, Index, Text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ghalla.database import IdColumn, MoneyColumn, QuantityColumn
+from ghalla.stores.models import StoreRow, Versioned
+
+
+class SellMode(StrEnum):
+    WEIGHT = "weight"
+    UNIT = "unit"
+
+
+class Category(Versioned, StoreRow):
+    __tablename__ = "categories"
+    __table_args__ = (Index(None, "store_id", "version"),)
+
+    id: Mapped[IdColumn]
+    name_ar: Mapped[str]
+    name_en: Mapped[str]
+    sort_order: Mapped[int]
+    is_deleted: Mapped[bool] = mapped_column(default=False)
+    updated_at: Mapped[datetime]
+
+
+class Product(Versioned, StoreRow):
+    __tablename__ = "products"
+    __table_args__ = (Index(None, "store_id", "version"),)
+
+    id: Mapped[IdColumn]
+    # No foreign keys: after a restore, a product can be replayed before what it refers to.
+    category_id: Mapped[UUID | None]
+    supplier_id: Mapped[UUID | None]
+    name_ar: Mapped[str]
+    name_en: Mapped[str]
+    aliases: Mapped[list[str]] = mapped_column(ARRAY(Text), default=list)
+    sell_mode: Mapped[SellMode]
+    price: Mapped[MoneyColumn]
+    """Per kg or per unit, including VAT."""
+    price_updated_at: Mapped[datetime]
+    """Separate from updated_at, so that a later rename cannot revert a price."""
+    barcode: Mapped[str | None]
+    plu: Mapped[str | None]
+    image_key: Mapped[str | None]
+    is_quick_key: Mapped[bool] = mapped_column(default=False)
+    sort_order: Mapped[int] = mapped_column(default=0)
+    reorder_level: Mapped[QuantityColumn] = mapped_column(default=0)
+    is_archived: Mapped[bool] = mapped_column(default=False)
+    updated_at: Mapped[datetime]
+
+
+class PriceChange(StoreRow):
+    __tablename__ = "price_changes"
+    __table_args__ = (Index(None, "product_id", "changed_at"),)
+
+    id: Mapped[IdColumn]
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
+    old_price: Mapped[MoneyColumn]
+    new_price: Mapped[MoneyColumn]
+    member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
+    changed_at: Mapped[datetime]

@@ -1,0 +1,70 @@
+"""The declarative base, column types and the per-request session."""
+
+from collections.abc import Iterator
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID, uuid4
+
+from fastapi import Depends, Request
+from sqlalchemy import DateTime, Engine, Enum, MetaData, Numeric, Text, create_engine, make_url
+from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
+
+CONNECT_TIMEOUT_SECONDS = 5
+
+IdColumn = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
+MoneyColumn = Annotated[Decimal, mapped_column(Numeric(10, 2))]
+QuantityColumn = Annotated[Decimal, mapped_column(Numeric(10, 3))]
+# Sums and products of the two types above, wide enough that valid operands cannot overflow.
+MoneySumColumn = Annotated[Decimal, mapped_column(Numeric(20, 2))]
+QuantitySumColumn = Annotated[Decimal, mapped_column(Numeric(16, 3))]
+
+SessionFactory = sessionmaker[Session]
+
+
+class Base(DeclarativeBase):
+    registry = registry(
+        metadata=MetaData(
+            naming_convention={
+                "pk": "pk_%(table_name)s",
+                "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+                "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+                "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            }
+        ),
+        type_annotation_map={
+            str: Text,
+            datetime: DateTime(timezone=True),
+            StrEnum: Enum(
+                StrEnum,
+                native_enum=False,
+                length=32,
+                values_callable=lambda members: [member.value for member in members],
+            ),
+        },
+    )
+
+
+def create_database_engine(database_url: str) -> Engine:
+    return create_engine(
+        make_url(database_url).set(drivername="postgresql+psycopg"),
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        pool_pre_ping=True,
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: Engine) -> SessionFactory:
+    return sessionmaker(engine, expire_on_commit=False)
+
+
+def open_session(request: Request) -> Iterator[Session]:
+    """Commit when the endpoint returns and roll back when it raises."""
+    with request.app.state.session_factory() as session:
+        yield session
+        session.commit()
+
+
+# scope="function" commits before the response is sent, so a 200 means that the data is durable.
+DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]

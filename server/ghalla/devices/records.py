@@ -1,0 +1,135 @@
+"""The contract between ghalla.sync and the domains that receive records and publish changes."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from datetime import datetime
+from typing import Any, Generic, TypeVar
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import Select
+from sqlalchemy.orm import Session
+
+from ghalla.devices.models import Device, FlagCode, RecordFlag
+from ghalla.errors import ForbiddenError, NotFoundError
+from ghalla.schemas import Instant, Schema
+from ghalla.stores.access import RowT
+from ghalla.stores.audit import AuditAction, AuditEntry
+from ghalla.stores.models import Member, MemberStatus, Versioned
+from ghalla.stores.permissions import Permission, has_permission
+from ghalla.stores.versioning import get_write_version
+
+ChangeQueries = dict[str, Select[Any]]
+"""For each field of a domain's changes schema, the Versioned rows that a device may pull."""
+
+
+class RecordIdentity(Schema):
+    id: UUID
+    sequence_number: int = Field(ge=1, le=2**53 - 1)
+
+
+class DeviceRecord(RecordIdentity):
+    """One offline write. A subclass adds a literal `type` and its `payload`."""
+
+    actor_id: UUID
+    approved_by: UUID | None
+    occurred_at: Instant
+    """The device's clock, corrected by its last known offset. A future value is clamped."""
+
+
+RecordT = TypeVar("RecordT", bound=DeviceRecord)
+
+
+@dataclass
+class RecordContext:
+    """What a handler needs to apply one record. The store is locked and a savepoint is open."""
+
+    session: Session
+    device: Device
+    enrolled_members: dict[UUID, Member]
+    record: DeviceRecord
+    is_superseded: bool = False
+
+    def mark_superseded(self, winning_row: Versioned) -> None:
+        """Answer 409, keep the handler's writes, and send winning_row again at the next pull."""
+        self.is_superseded = True
+        winning_row.version = get_write_version(self.session)
+
+    def find_row(self, model: type[RowT], row_id: UUID) -> RowT | None:
+        """Return None if row_id is unused, and raise if it belongs to another store."""
+        row = self.session.get(model, row_id)
+        if row is not None and row.store_id != self.device.store_id:
+            raise ForbiddenError("forbidden", f"{model.__name__} id={row_id} is not in this store")
+        return row
+
+    def get_row(self, model: type[RowT], row_id: UUID) -> RowT:
+        row = self.find_row(model, row_id)
+        if row is None:
+            raise NotFoundError(model.__name__, row_id)
+        return row
+
+    def is_permitted(self, permission: Permission) -> bool:
+        """Whether the actor or the approver had permission, both having signed in on the device."""
+        actor_id, approved_by = self.record.actor_id, self.record.approved_by
+        if self._had_permission(actor_id, permission):
+            return True
+        return (
+            approved_by is not None
+            and self._had_permission(actor_id, Permission.SELL)
+            and self._had_permission(approved_by, permission)
+        )
+
+    def add_flag(self, code: FlagCode, subject: str) -> None:
+        self.session.add(
+            RecordFlag(
+                store_id=self.device.store_id,
+                branch_id=self.device.branch_id,
+                device_id=self.device.id,
+                record_id=self.record.id,
+                code=code,
+                subject=subject,
+            )
+        )
+
+    def add_audit_entry(self, action: AuditAction, subject: str, **details: str) -> None:
+        self.session.add(
+            AuditEntry(
+                store_id=self.device.store_id,
+                branch_id=self.device.branch_id,
+                device_id=self.device.id,
+                action=action,
+                occurred_at=self.record.occurred_at,
+                actor_id=self.record.actor_id,
+                approved_by=self.record.approved_by,
+                subject=subject,
+                details=details,
+            )
+        )
+
+    def _had_permission(self, member_id: UUID, permission: Permission) -> bool:
+        member = self.enrolled_members.get(member_id)
+        if member is None:
+            return False
+        is_current = member.status is MemberStatus.ACTIVE and member.has_branch(
+            self.device.branch_id
+        )
+        if is_current and has_permission(member.role, permission):
+            return True
+        return _had_former_permission(member, permission, self.record.occurred_at)
+
+
+@dataclass(frozen=True)
+class RecordHandler(Generic[RecordT]):
+    record_class: type[RecordT]
+    permission: Permission
+    apply_record: Callable[[RecordContext, RecordT], None]
+    get_invoice_number: Callable[[RecordT], str] | None = None
+    """Set for a record that carries a signed document. Such a record is already a tax invoice,
+    so a failed permission check flags it under this number instead of refusing it."""
+
+
+def _had_former_permission(member: Member, permission: Permission, instant: datetime) -> bool:
+    return any(
+        instant < former.ended_at and has_permission(former.role, permission)
+        for former in member.former_roles
+    )

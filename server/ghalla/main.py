@@ -1,0 +1,57 @@
+"""The application factory. Entry points pass in everything that reaches another service."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from ghalla.auth.delivery import CodeSender
+from ghalla.auth.router import router as auth_router
+from ghalla.auth.senders import EmailSender, SmsSender
+from ghalla.config import Settings
+from ghalla.database import create_database_engine, create_session_factory
+from ghalla.devices.router import router as devices_router
+from ghalla.errors import ErrorResponse, install_error_handlers
+from ghalla.stores.router import router as stores_router
+from ghalla.sync.router import router as sync_router
+from ghalla.zatca.client import ZatcaClient
+from ghalla.zatca.router import router as zatca_router
+
+ROUTERS = (
+    auth_router,
+    stores_router,
+    devices_router,
+    zatca_router,
+    sync_router,
+)
+
+
+def create_app(
+    settings: Settings,
+    email_sender: EmailSender,
+    sms_sender: SmsSender | None,
+    zatca_client: ZatcaClient,
+) -> FastAPI:
+    engine = create_database_engine(settings.database_url)
+
+    @asynccontextmanager
+    async def close_engine_on_shutdown(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        engine.dispose()
+
+    app = FastAPI(
+        title="Ghalla",
+        version="1.0.0",
+        lifespan=close_engine_on_shutdown,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+    )
+    app.state.settings = settings
+    app.state.session_factory = create_session_factory(engine)
+    app.state.code_sender = CodeSender(email_sender, sms_sender)
+    app.state.zatca_client = zatca_client
+    install_error_handlers(app)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

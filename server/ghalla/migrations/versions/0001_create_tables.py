@@ -1,0 +1,664 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "rate_limit_windows",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("request_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
+    )
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("contact", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("contact", name=op.f("pk_sign_in_codes")),
+    )
+    op.create_table(
+        "store_versions",
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("epoch", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("store_id", name=op.f("pk_store_versions")),
+    )
+    op.create_table(
+        "stores",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("legal_name_ar", sa.Text(), nullable=False),
+        sa.Column("legal_name_en", sa.Text(), nullable=False),
+        sa.Column("vat_number", sa.Text(), nullable=False),
+        sa.Column("cr_number", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_day_start_hour", sa.Integer(), nullable=False),
+        sa.Column("cashier_discount_limit_percent", sa.Integer(), nullable=False),
+        sa.Column("label_layouts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("receipt_footer", sa.Text(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stores")),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("contact", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
+        sa.UniqueConstraint("contact", name=op.f("uq_users_contact")),
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "action",
+            sa.Enum(
+                "signed_in",
+                "sale_voided",
+                "sale_returned",
+                "discount_given",
+                "price_changed",
+                "products_imported",
+                "purchase_reversed",
+                "member_invited",
+                "member_changed",
+                "store_changed",
+                "branch_changed",
+                "device_registered",
+                "device_onboarded",
+                "device_retired",
+                "invoice_resubmitted",
+                "clock_warning",
+                name="auditaction",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
+        sa.Column("approved_by", sa.Uuid(), nullable=True),
+        sa.Column("branch_id", sa.Uuid(), nullable=True),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_audit_entries_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(
+        op.f("ix_audit_entries_store_id_id"), "audit_entries", ["store_id", "id"], unique=False
+    )
+    op.create_table(
+        "branches",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("street", sa.Text(), nullable=False),
+        sa.Column("building_number", sa.Text(), nullable=False),
+        sa.Column("district", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("postal_code", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_branches_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_branches")),
+    )
+    op.create_index(
+        op.f("ix_branches_store_id_version"), "branches", ["store_id", "version"], unique=False
+    )
+    op.create_table(
+        "categories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name_ar", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_categories_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_categories")),
+    )
+    op.create_index(
+        op.f("ix_categories_store_id_version"), "categories", ["store_id", "version"], unique=False
+    )
+    op.create_table(
+        "former_day_starts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("start_hour", sa.Integer(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_former_day_starts_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_former_day_starts")),
+    )
+    op.create_index(
+        op.f("ix_former_day_starts_store_id"), "former_day_starts", ["store_id"], unique=False
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "manager", "cashier", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("branch_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "invited",
+                "declined",
+                "active",
+                "deactivated",
+                name="memberstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_members_store_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_members_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("user_id", "store_id", name=op.f("uq_members_user_id_store_id")),
+    )
+    op.create_index(
+        op.f("ix_members_store_id_version"), "members", ["store_id", "version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_members_user_id"),
+        "members",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_table(
+        "products",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=True),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column("name_ar", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("aliases", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "sell_mode",
+            sa.Enum("weight", "unit", name="sellmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("price", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("price_updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("barcode", sa.Text(), nullable=True),
+        sa.Column("plu", sa.Text(), nullable=True),
+        sa.Column("image_key", sa.Text(), nullable=True),
+        sa.Column("is_quick_key", sa.Boolean(), nullable=False),
+        sa.Column("sort_order", sa.Integer(), nullable=False),
+        sa.Column("reorder_level", sa.Numeric(precision=10, scale=3), nullable=False),
+        sa.Column("is_archived", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_products_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
+    )
+    op.create_index(
+        op.f("ix_products_store_id_version"), "products", ["store_id", "version"], unique=False
+    )
+    op.create_table(
+        "devices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("invoice_prefix", sa.Text(), nullable=False),
+        sa.Column("secret_hash", sa.Text(), nullable=False),
+        sa.Column(
+            "egs_status",
+            sa.Enum(
+                "pending", "onboarded", "failed", name="egsstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("certificate_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("last_sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column("last_synced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("retired_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_devices_branch_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_devices_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_devices")),
+        sa.UniqueConstraint(
+            "store_id", "invoice_prefix", name=op.f("uq_devices_store_id_invoice_prefix")
+        ),
+    )
+    op.create_table(
+        "former_roles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "manager", "cashier", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_former_roles_member_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_former_roles")),
+    )
+    op.create_index(op.f("ix_former_roles_member_id"), "former_roles", ["member_id"], unique=False)
+    op.create_table(
+        "price_changes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("old_price", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("new_price", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_price_changes_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_price_changes_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_price_changes_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_price_changes")),
+    )
+    op.create_index(
+        op.f("ix_price_changes_product_id_changed_at"),
+        "price_changes",
+        ["product_id", "changed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_levels",
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("average_cost", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_stock_levels_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stock_levels_store_id")),
+        sa.PrimaryKeyConstraint("branch_id", "product_id", name=op.f("pk_stock_levels")),
+    )
+    op.create_index(
+        op.f("ix_stock_levels_branch_id_version"),
+        "stock_levels",
+        ["branch_id", "version"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_moves",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "sale",
+                "return",
+                "purchase",
+                "purchase_reversal",
+                "waste",
+                "count_adjust",
+                "cost_adjust",
+                "transfer_out",
+                "transfer_in",
+                name="movetype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spoiled", "damaged", "expired", name="wastereason", native_enum=False, length=32
+            ),
+            nullable=True,
+        ),
+        sa.Column("reference_id", sa.Uuid(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("posted_version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_stock_moves_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stock_moves_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_moves")),
+    )
+    op.create_index(
+        op.f("ix_stock_moves_branch_id_product_id_occurred_at"),
+        "stock_moves",
+        ["branch_id", "product_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_stock_moves_store_id_posted_version"),
+        "stock_moves",
+        ["store_id", "posted_version"],
+        unique=False,
+    )
+    op.create_table(
+        "csids",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("compliance", "production", name="csidtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("certificate", sa.Text(), nullable=False),
+        sa.Column("encrypted_secret", sa.LargeBinary(), nullable=False),
+        sa.Column("request_id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_icv", sa.BigInteger(), nullable=False),
+        sa.Column("last_invoice_hash", sa.Text(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_csids_device_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_csids_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_csids")),
+    )
+    op.create_index(op.f("ix_csids_device_id"), "csids", ["device_id"], unique=False)
+    op.create_table(
+        "enrollments",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_enrollments_device_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_enrollments_member_id")
+        ),
+        sa.PrimaryKeyConstraint("device_id", "member_id", name=op.f("pk_enrollments")),
+    )
+    op.create_table(
+        "logins",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_logins_device_id")),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_logins_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_logins")),
+    )
+    op.create_index(op.f("ix_logins_device_id"), "logins", ["device_id"], unique=False)
+    op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "processed_records",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.Integer(), nullable=False),
+        sa.Column("error_code", sa.Text(), nullable=True),
+        sa.Column("error_message", sa.Text(), nullable=True),
+        sa.Column("failed_json", sa.Text(), nullable=True),
+        sa.Column("processed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_processed_records_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_processed_records_device_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_processed_records_store_id")
+        ),
+        sa.PrimaryKeyConstraint("device_id", "id", name=op.f("pk_processed_records")),
+    )
+    op.create_table(
+        "record_flags",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "code",
+            sa.Enum(
+                "permission_denied",
+                "missing_reference",
+                "stale_price",
+                "archived_product",
+                "closed_shift",
+                "negative_stock",
+                "chain_gap",
+                "totals_mismatch",
+                "excess_refund",
+                "duplicate_barcode",
+                "duplicate_plu",
+                name="flagcode",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_record_flags_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_record_flags_device_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_record_flags_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_record_flags")),
+    )
+    op.create_index(
+        op.f("ix_record_flags_store_id_created_at"),
+        "record_flags",
+        ["store_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "sales",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("invoice", "credit_note", name="saletype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("cashier_id", sa.Uuid(), nullable=False),
+        sa.Column("approved_by", sa.Uuid(), nullable=True),
+        sa.Column("invoice_number", sa.Text(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("subtotal", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("vat", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("posted_version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_sales_branch_id")),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_sales_device_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_sales_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
+    )
+    op.create_index(op.f("ix_sales_shift_id"), "sales", ["shift_id"], unique=False)
+    op.create_index(
+        op.f("ix_sales_store_id_invoice_number"),
+        "sales",
+        ["store_id", "invoice_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_sales_store_id_posted_version"),
+        "sales",
+        ["store_id", "posted_version"],
+        unique=False,
+    )
+    op.create_table(
+        "shifts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("cashier_id", sa.Uuid(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("opening_cash", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("counted_cash", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("expected_cash", sa.Numeric(precision=20, scale=2), nullable=True),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_shifts_branch_id")),
+        sa.ForeignKeyConstraint(["cashier_id"], ["members.id"], name=op.f("fk_shifts_cashier_id")),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_shifts_device_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_shifts_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_store_id_business_date"),
+        "shifts",
+        ["store_id", "business_date"],
+        unique=False,
+    )
+    op.create_table(
+        "documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("csid_id", sa.Uuid(), nullable=False),
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column("type_code", sa.Text(), nullable=False),
+        sa.Column("invoice_number", sa.Text(), nullable=False),
+        sa.Column("icv", sa.BigInteger(), nullable=False),
+        sa.Column("previous_hash", sa.Text(), nullable=False),
+        sa.Column("invoice_hash", sa.Text(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("xml", sa.LargeBinary(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_documents_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["csid_id"], ["csids.id"], name=op.f("fk_documents_csid_id")),
+        sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_documents_device_id")),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_documents_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_documents")),
+    )
+    op.create_index(op.f("ix_documents_csid_id_icv"), "documents", ["csid_id", "icv"], unique=False)
+    op.create_index(op.f("ix_documents_sale_id"), "documents", ["sale_id"], unique=False)
+    op.create_index(
+        op.f("ix_documents_store_id_issued_at"),
+        "documents",
+        ["store_id", "issued_at"],
+        unique=False,
+    )
+    op.create_table(
+        "payments",
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column("payment_index", sa.Integer(), nullable=False),
+        sa.Column(
+            "method",
+            sa.Enum("cash", "card", name="paymentmethod", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("tendered", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("card_reference", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_payments_sale_id")),
+        sa.PrimaryKeyConstraint("sale_id", "payment_index", name=op.f("pk_payments")),
+    )
+    op.create_table(
+        "sale_lines",
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("name_ar", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column(
+            "sell_mode",
+            sa.Enum("weight", "unit", name="sellmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("quantity", sa.Numeric(precision=10, scale=3), nullable=False),
+        sa.Column("unit_price", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("discount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("total", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_sale_lines_sale_id")),
+        sa.PrimaryKeyConstraint("sale_id", "line_index", name=op.f("pk_sale_lines")),
+    )
+    op.create_table(
+        "token_pairs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("login_id", sa.Uuid(), nullable=False),
+        sa.Column("session_token_hash", sa.Text(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_used", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["login_id"], ["logins.id"], name=op.f("fk_token_pairs_login_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_token_pairs")),
+        sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_token_pairs_refresh_token_hash")),
+        sa.UniqueConstraint("session_token_hash", name=op.f("uq_token_pairs_session_token_hash")),
+    )
+    op.create_index(op.f("ix_token_pairs_login_id"), "token_pairs", ["login_id"], unique=False)
+    op.create_table(
+        "submissions",
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "pending", "reported", "rejected", name="zatcastate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("messages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_submissions_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_submissions_device_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["document_id"], ["documents.id"], name=op.f("fk_submissions_document_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_submissions_store_id")),
+        sa.PrimaryKeyConstraint("document_id", name=op.f("pk_submissions")),
+    )
+    op.create_index(
+        op.f("ix_submissions_device_id_version"),
+        "submissions",
+        ["device_id", "version"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_submissions_next_attempt_at"),
+        "submissions",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )

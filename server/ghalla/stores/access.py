@@ -1,0 +1,73 @@
+"""The authenticated member of a request, and the scoping of queries to their store and branches."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import Annotated, TypeVar
+from uuid import UUID
+
+from fastapi import Depends
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session
+
+from ghalla.auth.dependencies import CurrentLogin
+from ghalla.auth.models import Login
+from ghalla.database import DatabaseSession
+from ghalla.errors import ForbiddenError, NotFoundError
+from ghalla.stores.models import Branch, Member, MemberStatus, Role, StoreRow
+from ghalla.stores.permissions import Permission, has_permission
+
+RowT = TypeVar("RowT", bound=StoreRow)
+
+
+@dataclass(frozen=True)
+class Caller:
+    session: Session
+    login: Login
+    member: Member
+
+    @property
+    def store_id(self) -> UUID:
+        return self.member.store_id
+
+    def select_rows(self, model: type[RowT]) -> Select[RowT]:
+        """Select the rows of the caller's store and, if model has a branch, of their branches."""
+        statement = select(model).where(model.store_id == self.store_id)
+        branch_column = Branch.id if model is Branch else getattr(model, "branch_id", None)
+        if branch_column is None or self.member.role is Role.OWNER:
+            return statement
+        return statement.where(branch_column.in_(self.member.branch_ids))
+
+    def get_row(self, model: type[RowT], row_id: UUID) -> RowT:
+        """Raise NotFoundError for a row outside the caller's scope, as for a missing one."""
+        row = self.session.scalar(self.select_rows(model).filter_by(id=row_id))
+        if row is None:
+            raise NotFoundError(model.__name__, row_id)
+        return row
+
+
+def find_active_member(session: Session, user_id: UUID) -> Member | None:
+    return session.scalar(
+        select(Member).where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
+    )
+
+
+def require_permission(permission: Permission) -> Callable[..., Caller]:
+    def authorize_caller(session: DatabaseSession, login: CurrentLogin) -> Caller:
+        member = find_active_member(session, login.user_id)
+        if member is None:
+            raise ForbiddenError("not_a_member", "the user is not an active member of a store")
+        if not has_permission(member.role, permission):
+            raise ForbiddenError("forbidden", f"role={member.role} lacks permission={permission}")
+        return Caller(session, login, member)
+
+    return authorize_caller
+
+
+AnyMember = Annotated[Caller, Depends(require_permission(Permission.SELL))]
+Approver = Annotated[Caller, Depends(require_permission(Permission.APPROVE))]
+CatalogManager = Annotated[Caller, Depends(require_permission(Permission.MANAGE_CATALOG))]
+StockManager = Annotated[Caller, Depends(require_permission(Permission.MANAGE_STOCK))]
+DeviceManager = Annotated[Caller, Depends(require_permission(Permission.MANAGE_DEVICES))]
+InvoiceManager = Annotated[Caller, Depends(require_permission(Permission.MANAGE_INVOICES))]
+ReportViewer = Annotated[Caller, Depends(require_permission(Permission.VIEW_REPORTS))]
+StoreOwner = Annotated[Caller, Depends(require_permission(Permission.MANAGE_STORE))]
