@@ -1,0 +1,203 @@
+CREATE TABLE `carts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`lines` text NOT NULL,
+	`discount` integer NOT NULL,
+	`approved_by` text
+);
+--> statement-breakpoint
+CREATE TABLE `categories` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name_ar` text NOT NULL,
+	`name_en` text NOT NULL,
+	`sort_order` integer NOT NULL,
+	`is_deleted` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `price_changes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`product_id` text NOT NULL,
+	`old_price` integer NOT NULL,
+	`new_price` integer NOT NULL,
+	`member_id` text NOT NULL,
+	`changed_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `price_changes_product` ON `price_changes` (`product_id`,`changed_at`);--> statement-breakpoint
+CREATE TABLE `products` (
+	`id` text PRIMARY KEY NOT NULL,
+	`category_id` text,
+	`supplier_id` text,
+	`name_ar` text NOT NULL,
+	`name_en` text NOT NULL,
+	`aliases` text NOT NULL,
+	`sell_mode` text NOT NULL,
+	`price` integer NOT NULL,
+	`barcode` text,
+	`plu` text,
+	`image_key` text,
+	`is_quick_key` integer NOT NULL,
+	`sort_order` integer NOT NULL,
+	`reorder_level` integer NOT NULL,
+	`is_archived` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `products_barcode` ON `products` (`barcode`);--> statement-breakpoint
+CREATE INDEX `products_plu` ON `products` (`plu`);--> statement-breakpoint
+CREATE TABLE `pending_moves` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`sequence_number` integer NOT NULL,
+	`product_id` text NOT NULL,
+	`quantity` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `pending_moves_product` ON `pending_moves` (`product_id`);--> statement-breakpoint
+CREATE TABLE `stock_levels` (
+	`product_id` text PRIMARY KEY NOT NULL,
+	`quantity` integer NOT NULL,
+	`server_quantity` integer DEFAULT 0 NOT NULL,
+	`average_cost` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `documents` (
+	`signing_index` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`sale_id` text NOT NULL,
+	`invoice_number` text NOT NULL,
+	`icv` integer NOT NULL,
+	`issued_at` integer NOT NULL,
+	`zatca_state` text DEFAULT 'pending' NOT NULL,
+	`messages` text DEFAULT '[]' NOT NULL,
+	`invoice_hash` text NOT NULL,
+	`qr_payload` text NOT NULL,
+	`seller` text NOT NULL,
+	`xml` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `documents_id_unique` ON `documents` (`id`);--> statement-breakpoint
+CREATE INDEX `documents_sale` ON `documents` (`sale_id`);--> statement-breakpoint
+CREATE INDEX `documents_state` ON `documents` (`zatca_state`,`issued_at`);--> statement-breakpoint
+CREATE TABLE `signing_chains` (
+	`device_id` text PRIMARY KEY NOT NULL,
+	`certificate` text NOT NULL,
+	`key_id` text NOT NULL,
+	`last_icv` integer NOT NULL,
+	`last_invoice_hash` text NOT NULL,
+	`last_invoice_serial` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `payments` (
+	`sale_id` text NOT NULL,
+	`payment_index` integer NOT NULL,
+	`method` text NOT NULL,
+	`amount` integer NOT NULL,
+	`tendered` integer,
+	`card_reference` text,
+	PRIMARY KEY(`sale_id`, `payment_index`),
+	FOREIGN KEY (`sale_id`) REFERENCES `sales`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sale_lines` (
+	`sale_id` text NOT NULL,
+	`line_index` integer NOT NULL,
+	`product_id` text NOT NULL,
+	`name_ar` text NOT NULL,
+	`name_en` text NOT NULL,
+	`sell_mode` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`unit_price` integer NOT NULL,
+	`discount` integer NOT NULL,
+	`total` integer NOT NULL,
+	PRIMARY KEY(`sale_id`, `line_index`),
+	FOREIGN KEY (`sale_id`) REFERENCES `sales`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sales` (
+	`id` text PRIMARY KEY NOT NULL,
+	`type` text NOT NULL,
+	`shift_id` text NOT NULL,
+	`cashier_id` text NOT NULL,
+	`invoice_number` text NOT NULL,
+	`issued_at` integer NOT NULL,
+	`discount` integer NOT NULL,
+	`subtotal` integer NOT NULL,
+	`vat` integer NOT NULL,
+	`total` integer NOT NULL,
+	`sequence_number` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sales_invoiceNumber_unique` ON `sales` (`invoice_number`);--> statement-breakpoint
+CREATE INDEX `sales_shift` ON `sales` (`shift_id`);--> statement-breakpoint
+CREATE INDEX `sales_issued_at` ON `sales` (`issued_at`);--> statement-breakpoint
+CREATE TABLE `shifts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`cashier_id` text NOT NULL,
+	`opened_at` integer NOT NULL,
+	`opening_cash` integer NOT NULL,
+	`closed_at` integer
+);
+--> statement-breakpoint
+CREATE INDEX `shifts_closed_at` ON `shifts` (`closed_at`);--> statement-breakpoint
+CREATE TABLE `branches` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`street` text NOT NULL,
+	`building_number` text NOT NULL,
+	`district` text NOT NULL,
+	`city` text NOT NULL,
+	`postal_code` text NOT NULL,
+	`is_active` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `devices` (
+	`id` text PRIMARY KEY NOT NULL,
+	`branch_id` text NOT NULL,
+	`label` text NOT NULL,
+	`invoice_prefix` text NOT NULL,
+	`egs_status` text NOT NULL,
+	`certificate_expires_at` integer,
+	`retired_at` integer
+);
+--> statement-breakpoint
+CREATE TABLE `members` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`role` text NOT NULL,
+	`branch_ids` text NOT NULL,
+	`status` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `stores` (
+	`id` text PRIMARY KEY NOT NULL,
+	`legal_name_ar` text NOT NULL,
+	`legal_name_en` text NOT NULL,
+	`vat_number` text NOT NULL,
+	`cr_number` text,
+	`business_day_start_hour` integer NOT NULL,
+	`cashier_discount_limit_percent` integer NOT NULL,
+	`label_layouts` text NOT NULL,
+	`receipt_footer` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `outbox` (
+	`sequence_number` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`type` text NOT NULL,
+	`status` text DEFAULT 'pending' NOT NULL,
+	`actor_id` text NOT NULL,
+	`approved_by` text,
+	`occurred_at` integer NOT NULL,
+	`answered_at` integer,
+	`error_code` text,
+	`error_message` text,
+	`payload` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `outbox_status` ON `outbox` (`status`);--> statement-breakpoint
+CREATE INDEX `outbox_status_type` ON `outbox` (`status`,`type`);--> statement-breakpoint
+CREATE TABLE `sync_state` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`cursor` text NOT NULL,
+	`epoch` text NOT NULL,
+	`clock_offset_ms` integer NOT NULL,
+	`pulled_at` integer NOT NULL
+);

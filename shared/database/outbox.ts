@@ -1,0 +1,106 @@
+/** The queue of offline writes. A record is appended in the transaction of the write that it describes. */
+import { and, count, eq, inArray } from 'drizzle-orm';
+
+import type { DeviceRecord, RecordPayload, RecordType, Schemas } from '../api/types';
+import type { ServiceContext } from '../context/ServiceContext';
+import { encodeInstant, type Instant } from '../utils/dates';
+import type { Database } from './database';
+import { outbox } from './schema/sync';
+import { estimateServerTime } from './syncState';
+
+/** Who performs a write, and who approved it where their role is not enough. */
+export interface Actor {
+  actorId: string;
+  approvedBy?: string | null;
+}
+
+export type OutboxStatus = (typeof outbox.$inferSelect)['status'];
+
+export interface AppendedRecord {
+  sequenceNumber: number;
+  occurredAt: Instant;
+}
+
+export function appendRecord<Type extends RecordType>(
+  context: ServiceContext,
+  { actorId, approvedBy }: Actor,
+  type: Type,
+  payload: RecordPayload<Type>
+): AppendedRecord {
+  const occurredAt = estimateServerTime(context);
+  const id = context.platform.crypto.generateId();
+  const result = context.database.insert(outbox).values({ id, type, actorId, approvedBy, occurredAt, payload }).run();
+  context.events.emit('syncRequested');
+  return { sequenceNumber: result.lastInsertRowId, occurredAt };
+}
+
+export function listPendingRecords(database: Database, limit: number): DeviceRecord[] {
+  const rows = database
+    .select()
+    .from(outbox)
+    .where(eq(outbox.status, 'pending'))
+    .orderBy(outbox.sequenceNumber)
+    .limit(limit)
+    .all();
+  return rows.map(
+    row =>
+      ({
+        id: row.id,
+        sequence_number: row.sequenceNumber,
+        type: row.type,
+        actor_id: row.actorId,
+        approved_by: row.approvedBy,
+        occurred_at: encodeInstant(row.occurredAt),
+        payload: row.payload,
+      }) as DeviceRecord
+  );
+}
+
+export function listPendingPayloads<Type extends RecordType>(database: Database, type: Type): RecordPayload<Type>[] {
+  const rows = database
+    .select({ payload: outbox.payload })
+    .from(outbox)
+    .where(and(eq(outbox.status, 'pending'), eq(outbox.type, type)))
+    .orderBy(outbox.sequenceNumber)
+    .all();
+  return rows.map(row => row.payload as RecordPayload<Type>);
+}
+
+/** Counts the pending and failed records of `types`, or of every type. */
+export function countUnsyncedRecords(database: Database, ...types: RecordType[]): number {
+  const hasType = types.length > 0 ? inArray(outbox.type, types) : undefined;
+  const isUnsynced = inArray(outbox.status, ['pending', 'failed']);
+  return database.select({ count: count() }).from(outbox).where(and(isUnsynced, hasType)).get()?.count ?? 0;
+}
+
+export function getRecordStatus(database: Database, sequenceNumber: number): OutboxStatus {
+  const row = database
+    .select({ status: outbox.status })
+    .from(outbox)
+    .where(eq(outbox.sequenceNumber, sequenceNumber))
+    .get();
+  // Only acknowledged records are ever deleted.
+  return row?.status ?? 'acknowledged';
+}
+
+export function saveRecordResult(
+  database: Database,
+  sequenceNumber: number,
+  { error }: Schemas['RecordResult'],
+  answeredAt: Instant
+): void {
+  database
+    .update(outbox)
+    .set({
+      status: error ? 'failed' : 'acknowledged',
+      errorCode: error?.code ?? null,
+      errorMessage: error?.message ?? null,
+      answeredAt,
+    })
+    .where(eq(outbox.sequenceNumber, sequenceNumber))
+    .run();
+}
+
+export function requeueRecords(database: Database, status: OutboxStatus): void {
+  database.update(outbox).set({ status: 'pending' }).where(eq(outbox.status, status)).run();
+}

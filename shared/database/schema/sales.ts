@@ -1,0 +1,60 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { Schemas } from '@/shared/api/types';
+import type { SellMode } from '@/shared/utils/quantity';
+
+/** Invoices and credit notes. Amounts and quantities are non-negative in both. */
+export const sales = sqliteTable(
+  'sales',
+  {
+    id: text().primaryKey(),
+    type: text({ enum: ['invoice', 'credit_note'] }).notNull(),
+    shiftId: text().notNull(),
+    cashierId: text().notNull(),
+    invoiceNumber: text().notNull().unique(),
+    issuedAt: integer().notNull(),
+    /** The cart discount, including VAT. */
+    discount: integer().notNull(),
+    subtotal: integer().notNull(),
+    vat: integer().notNull(),
+    total: integer().notNull(),
+    /** The outbox record that carries the sale. */
+    sequenceNumber: integer().notNull(),
+  },
+  table => [index('sales_shift').on(table.shiftId), index('sales_issued_at').on(table.issuedAt)]
+);
+
+export const saleLines = sqliteTable(
+  'sale_lines',
+  {
+    saleId: text()
+      .notNull()
+      .references(() => sales.id, { onDelete: 'cascade' }),
+    lineIndex: integer().notNull(),
+    productId: text().notNull(),
+    nameAr: text().notNull(),
+    nameEn: text().notNull(),
+    sellMode: text().$type<SellMode>().notNull(),
+    quantity: integer().notNull(),
+    unitPrice: integer().notNull(),
+    discount: integer().notNull(),
+    /** Including VAT, after the line discount and before the cart discount. */
+    total: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.saleId, table.lineIndex] })]
+);
+
+export const payments = sqliteTable(
+  'payments',
+  {
+    saleId: text()
+      .notNull()
+      .references(() => sales.id, { onDelete: 'cascade' }),
+    paymentIndex: integer().notNull(),
+    method: text().$type<Schemas['PaymentMethod']>().notNull(),
+    amount: integer().notNull(),
+    tendered: integer(),
+    cardReference: text(),
+  },
+  table => [primaryKey({ columns: [table.saleId, table.paymentIndex] })]
+);

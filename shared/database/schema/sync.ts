@@ -1,0 +1,33 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import type { DeviceRecord } from '@/shared/api/types';
+
+export const outbox = sqliteTable(
+  'outbox',
+  {
+    sequenceNumber: integer().primaryKey({ autoIncrement: true }),
+    id: text().notNull(),
+    type: text().$type<DeviceRecord['type']>().notNull(),
+    status: text({ enum: ['pending', 'acknowledged', 'failed'] })
+      .notNull()
+      .default('pending'),
+    actorId: text().notNull(),
+    approvedBy: text(),
+    occurredAt: integer().notNull(),
+    answeredAt: integer(),
+    errorCode: text(),
+    errorMessage: text(),
+    payload: text({ mode: 'json' }).$type<DeviceRecord['payload']>().notNull(),
+  },
+  table => [index('outbox_status').on(table.status), index('outbox_status_type').on(table.status, table.type)]
+);
+
+/** One row, written by each pull. */
+export const syncState = sqliteTable('sync_state', {
+  id: integer().primaryKey(),
+  cursor: text().notNull(),
+  epoch: text().notNull(),
+  /** Server time minus device time. */
+  clockOffsetMs: integer().notNull(),
+  pulledAt: integer().notNull(),
+});

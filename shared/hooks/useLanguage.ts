@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  applyLayoutDirection,
+  type LanguagePreference,
+  resolveLanguage,
+  saveLanguagePreference,
+} from '../locales/language';
+import type { Language } from '../locales/resources';
+import { type Action, useAction } from './useAction';
+
+export function useLanguage(): Language {
+  return useTranslation().i18n.language as Language;
+}
+
+export function useChangeLanguage(): Action<LanguagePreference> {
+  const { i18n } = useTranslation();
+  return useAction(async ({ platform }, preference: LanguagePreference) => {
+    const language = resolveLanguage(platform, preference);
+    await saveLanguagePreference(platform, preference);
+    await applyLayoutDirection(platform, language);
+    await i18n.changeLanguage(language);
+  });
+}
