@@ -1,0 +1,73 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useHasRole } from '@/features/auth/hooks/useMember';
+import { ProductsScreen } from '@/features/catalog/screens/ProductsScreen';
+import { CheckoutScreen } from '@/features/checkout/screens/CheckoutScreen';
+import { MoreScreen } from '@/features/settings/screens/MoreScreen';
+import { AppText } from '@/shared/components/AppText';
+import { Icon, type IconName } from '@/shared/components/Icon';
+import type { TabParams } from '@/shared/navigation/routes';
+import { layout } from '@/shared/theme/layout';
+import { colors, radius, sizes, spacing } from '@/shared/theme/tokens';
+
+const TAB_BAR_HEIGHT = 64;
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator(): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const isManager = useHasRole('manager');
+  return (
+    <Tabs.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tabs.Screen
+        name="Checkout"
+        component={CheckoutScreen}
+        options={buildTabOptions(t('common.tabs.checkout'), 'cart-outline')}
+      />
+      {isManager && (
+        <Tabs.Screen
+          name="Products"
+          component={ProductsScreen}
+          options={buildTabOptions(t('common.tabs.products'), 'tag-outline')}
+        />
+      )}
+      <Tabs.Screen
+        name="More"
+        component={MoreScreen}
+        options={buildTabOptions(t('common.tabs.more'), 'dots-horizontal')}
+      />
+    </Tabs.Navigator>
+  );
+}
+
+function buildTabOptions(label: string, icon: IconName): BottomTabNavigationOptions {
+  const getColor = (isFocused: boolean) => (isFocused ? 'onPrimaryContainer' : 'textSecondary');
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarLabel: ({ focused }) => (
+      <AppText variant={focused ? 'captionStrong' : 'caption'} color={getColor(focused)} numberOfLines={1}>
+        {label}
+      </AppText>
+    ),
+    tabBarIcon: ({ focused }) => (
+      <View style={[layout.centered, styles.indicator, focused && styles.focusedIndicator]}>
+        <Icon name={icon} color={getColor(focused)} />
+      </View>
+    ),
+  };
+}
+
+const styles = StyleSheet.create({
+  indicator: { width: sizes.largeTouchTarget, height: sizes.icon + spacing.xs, borderRadius: radius.md },
+  focusedIndicator: { backgroundColor: colors.primaryContainer },
+});

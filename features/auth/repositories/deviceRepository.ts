@@ -1,0 +1,38 @@
+import type { Schemas } from '@/shared/api/types';
+import type { Database } from '@/shared/database/database';
+import { devices } from '@/shared/database/schema/stores';
+import { upsertRow } from '@/shared/database/upsertRow';
+import type { PlatformServices } from '@/shared/platform/PlatformServices';
+import { decodeOptionalInstant } from '@/shared/utils/dates';
+import { requireValue } from '@/shared/utils/errors';
+
+export type Device = typeof devices.$inferSelect;
+
+export function findDevice(database: Database): Device | undefined {
+  return database.select().from(devices).get();
+}
+
+export function getDevice(database: Database): Device {
+  return requireValue(findDevice(database), 'the device registration');
+}
+
+export function saveDevice(database: Database, device: Schemas['DeviceResponse']): void {
+  upsertRow(database, devices, {
+    id: device.id,
+    branchId: device.branch_id,
+    label: device.label,
+    invoicePrefix: device.invoice_prefix,
+    egsStatus: device.egs_status,
+    certificateExpiresAt: decodeOptionalInstant(device.certificate_expires_at),
+    retiredAt: decodeOptionalInstant(device.retired_at),
+  });
+}
+
+/** The key names the device, because the iOS keychain can outlive an uninstall while the database does not. */
+export function findDeviceSecret(platform: PlatformServices, deviceId: string): string | null {
+  return platform.secureStorage.getItem(`deviceSecret.${deviceId}`);
+}
+
+export function saveDeviceSecret(platform: PlatformServices, deviceId: string, secret: string): void {
+  platform.secureStorage.setItem(`deviceSecret.${deviceId}`, secret);
+}

@@ -1,0 +1,51 @@
+/** Both functions advance a counter, so they run inside the transaction that stores the sale. */
+import { getDevice } from '@/features/auth/repositories/deviceRepository';
+import type { ServiceContext } from '@/shared/context/ServiceContext';
+import type { Database } from '@/shared/database/database';
+import { RuleError } from '@/shared/utils/errors';
+
+import { getChain, updateChain } from '../repositories/chainRepository';
+import { insertDocument } from '../repositories/documentRepository';
+import type { InvoiceContent } from './invoiceContent';
+import { getCurrentSeller } from './seller';
+import { loadSigner } from './signer';
+import { signInvoice } from './signInvoice';
+
+const MIN_SERIAL_DIGITS = 6;
+
+export function allocateInvoiceNumber(database: Database): string {
+  const device = getDevice(database);
+  if (device.retiredAt !== null)
+    throw new RuleError('auth.serverErrors.device_retired', `deviceId=${device.id} is retired`);
+  const serial = getChain(database).lastInvoiceSerial + 1;
+  updateChain(database, { lastInvoiceSerial: serial });
+  return `${device.invoicePrefix}-${String(serial).padStart(MIN_SERIAL_DIGITS, '0')}`;
+}
+
+/** Signs `content` at the end of the chain with the current seller data, stores it, and returns its XML. */
+export function issueDocument(
+  context: ServiceContext,
+  saleId: string,
+  content: Omit<InvoiceContent, 'seller'>
+): string {
+  const { database, platform } = context;
+  const chain = getChain(database);
+  const seller = getCurrentSeller(database);
+  const position = {
+    documentId: platform.crypto.generateId(),
+    icv: chain.lastIcv + 1,
+    previousHash: chain.lastInvoiceHash,
+  };
+  const signed = signInvoice({ ...content, seller }, position, loadSigner(context, chain), platform.clock.getTime());
+  insertDocument(database, {
+    id: position.documentId,
+    icv: position.icv,
+    saleId,
+    invoiceNumber: content.invoiceNumber,
+    issuedAt: content.issuedAt,
+    seller,
+    ...signed,
+  });
+  updateChain(database, { lastIcv: position.icv, lastInvoiceHash: signed.invoiceHash });
+  return signed.xml;
+}

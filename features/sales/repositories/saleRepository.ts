@@ -1,0 +1,32 @@
+import { eq } from 'drizzle-orm';
+
+import type { Database } from '@/shared/database/database';
+import { payments, saleLines, sales } from '@/shared/database/schema/sales';
+
+export type SaleLine = Omit<typeof saleLines.$inferSelect, 'saleId' | 'lineIndex'>;
+export type Payment = Omit<typeof payments.$inferSelect, 'saleId' | 'paymentIndex'>;
+export type Sale = typeof sales.$inferSelect & { lines: SaleLine[]; payments: Payment[] };
+
+export function findSale(database: Database, saleId: string): Sale | undefined {
+  const sale = database.select().from(sales).where(eq(sales.id, saleId)).get();
+  if (!sale) return undefined;
+  return {
+    ...sale,
+    lines: database.select().from(saleLines).where(eq(saleLines.saleId, saleId)).orderBy(saleLines.lineIndex).all(),
+    payments: database.select().from(payments).where(eq(payments.saleId, saleId)).orderBy(payments.paymentIndex).all(),
+  };
+}
+
+export function insertSale(database: Database, sale: Sale): void {
+  const saleId = sale.id;
+  database.insert(sales).values(sale).run();
+  database
+    .insert(saleLines)
+    .values(sale.lines.map((line, lineIndex) => ({ ...line, saleId, lineIndex })))
+    .run();
+  if (sale.payments.length === 0) return;
+  database
+    .insert(payments)
+    .values(sale.payments.map((payment, paymentIndex) => ({ ...payment, saleId, paymentIndex })))
+    .run();
+}

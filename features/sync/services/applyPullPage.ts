@@ -1,0 +1,31 @@
+import { applyCatalogChanges } from '@/features/catalog/services/applyCatalogChanges';
+import { applyInventoryChanges } from '@/features/inventory/services/applyInventoryChanges';
+import { applyZatcaChanges } from '@/features/invoicing/services/applyZatcaChanges';
+import { applyStoreChanges } from '@/features/stores/services/applyStoreChanges';
+import type { PullPage } from '@/shared/api/types';
+import type { ServiceContext } from '@/shared/context/ServiceContext';
+import { runTransaction } from '@/shared/database/database';
+import { requeueRecords } from '@/shared/database/outbox';
+import { findSyncState, saveSyncState } from '@/shared/database/syncState';
+import { decodeInstant } from '@/shared/utils/dates';
+
+/** Saves a page and its cursor in one transaction. */
+export function applyPullPage(context: ServiceContext, page: PullPage): void {
+  const { database, platform } = context;
+  const pulledAt = platform.clock.getTime();
+  runTransaction(database, () => {
+    // A new epoch means that the server was restored from a backup, and may lack what it had acknowledged.
+    const previousEpoch = findSyncState(database)?.epoch ?? page.epoch;
+    if (previousEpoch !== page.epoch) requeueRecords(database, 'acknowledged');
+    saveSyncState(database, {
+      cursor: page.cursor,
+      epoch: page.epoch,
+      clockOffsetMs: decodeInstant(page.server_time) - pulledAt,
+      pulledAt,
+    });
+    applyStoreChanges(context, page);
+    applyCatalogChanges(context, page);
+    applyInventoryChanges(context, page);
+    applyZatcaChanges(context, page);
+  });
+}
