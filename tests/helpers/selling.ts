@@ -1,0 +1,37 @@
+import type { ActiveDevice } from '@/dev/standIns/offlineDevice';
+import type { Product } from '@/features/catalog/repositories/productRepository';
+import { createProduct, type NewProduct } from '@/features/catalog/services/saveProduct';
+import { findActiveCart } from '@/features/sales/repositories/cartRepository';
+import { addToCart } from '@/features/sales/services/cartEditing';
+import { computeCartTotals } from '@/features/sales/services/cartTotals';
+import { completeSale } from '@/features/sales/services/completeSale';
+import { getReceipt, type Receipt } from '@/features/sales/services/receipt';
+import type { Halalas } from '@/shared/utils/money';
+import type { Thousandths } from '@/shared/utils/quantity';
+
+/** Tomatoes at 8.50 per kg, unless overridden. */
+export function addProduct(device: ActiveDevice, overrides: Partial<NewProduct> = {}): Product {
+  return createProduct(device, device.actor, {
+    nameAr: 'طماطم',
+    nameEn: 'Tomatoes',
+    sellMode: 'weight',
+    price: 8_50,
+    ...overrides,
+  });
+}
+
+export function payCartInCash(device: ActiveDevice, tendered?: Halalas): Receipt {
+  const cart = findActiveCart(device.database)!;
+  const amount = computeCartTotals(cart).total;
+  completeSale(device, {
+    cartId: cart.id,
+    cashierId: device.actor.actorId,
+    payments: [{ method: 'cash', amount, tendered: tendered ?? amount, cardReference: null }],
+  });
+  return getReceipt(device.database, cart.id);
+}
+
+export function sellProduct(device: ActiveDevice, product: Product, quantity: Thousandths = 1250): Receipt {
+  addToCart(device, product, quantity);
+  return payCartInCash(device);
+}

@@ -1,0 +1,22 @@
+import { createStore, enterCode, registerDevice, requestCode } from '../e2e/flows/account';
+import { test } from '../e2e/support/fixtures';
+import { generateEmailAddress } from '../helpers/server';
+import { captureScreen } from './captureScreen';
+
+test('account', async ({ app }) => {
+  const { t } = app;
+  const contact = generateEmailAddress();
+  await app.getByLabel(t('auth.contact')).waitFor();
+  await captureScreen(app, 'account-sign-in');
+  await requestCode(app, contact);
+  await captureScreen(app, 'account-code');
+  await enterCode(app, contact);
+  await app.pressControl(t('stores.setup.submit'));
+  await captureScreen(app, 'account-store-setup');
+  await createStore(app);
+  await app.getByLabel(t('stores.device.label')).waitFor();
+  await captureScreen(app, 'account-device-pick');
+  await registerDevice(app);
+  await app.getByLabel(t('onboarding.otp')).waitFor();
+  await captureScreen(app, 'account-onboarding');
+});
