@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHasRole } from '@/features/auth/hooks/useMember';
 import { ProductsScreen } from '@/features/catalog/screens/ProductsScreen';
 import { CheckoutScreen } from '@/features/checkout/screens/CheckoutScreen';
+import { ReportsScreen } from '@/features/reports/screens/ReportsScreen';
 import { MoreScreen } from '@/features/settings/screens/MoreScreen';
 import { AppText } from '@/shared/components/AppText';
 import { Icon, type IconName } from '@/shared/components/Icon';
@@ -39,6 +40,13 @@ export function TabNavigator(): ReactNode {
           name="Products"
           component={ProductsScreen}
           options={buildTabOptions(t('common.tabs.products'), 'tag-outline')}
+        />
+      )}
+      {isManager && (
+        <Tabs.Screen
+          name="Reports"
+          component={ReportsScreen}
+          options={buildTabOptions(t('common.tabs.reports'), 'chart-bar')}
         />
       )}
       <Tabs.Screen

@@ -5,6 +5,8 @@ import { DeviceOnboardingScreen } from './screens/DeviceOnboardingScreen';
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
     DeviceOnboarding: undefined;
+    TaxStatus: undefined;
+    RejectedInvoice: { saleId: string };
   }
 }
 

@@ -5,6 +5,9 @@ import { ReceiptScreen } from './screens/ReceiptScreen';
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
     Receipt: { saleId: string };
+    SalesHistory: undefined;
+    CurrentShift: undefined;
+    PrinterSettings: undefined;
   }
 }
 

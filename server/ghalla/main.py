@@ -8,10 +8,15 @@ from fastapi import FastAPI
 from ghalla.auth.delivery import CodeSender
 from ghalla.auth.router import router as auth_router
 from ghalla.auth.senders import EmailSender, SmsSender
+from ghalla.catalog.router import router as catalog_router
 from ghalla.config import Settings
 from ghalla.database import create_database_engine, create_session_factory
 from ghalla.devices.router import router as devices_router
 from ghalla.errors import ErrorResponse, install_error_handlers
+from ghalla.inventory.router import router as inventory_router
+from ghalla.purchasing.router import router as purchasing_router
+from ghalla.reports.router import router as reports_router
+from ghalla.sales.router import router as sales_router
 from ghalla.stores.router import router as stores_router
 from ghalla.sync.router import router as sync_router
 from ghalla.zatca.client import ZatcaClient
@@ -22,6 +27,11 @@ ROUTERS = (
     stores_router,
     devices_router,
     zatca_router,
+    catalog_router,
+    inventory_router,
+    sales_router,
+    purchasing_router,
+    reports_router,
     sync_router,
 )
 

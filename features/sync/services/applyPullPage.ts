@@ -1,6 +1,7 @@
 import { applyCatalogChanges } from '@/features/catalog/services/applyCatalogChanges';
 import { applyInventoryChanges } from '@/features/inventory/services/applyInventoryChanges';
 import { applyZatcaChanges } from '@/features/invoicing/services/applyZatcaChanges';
+import { applyPurchasingChanges } from '@/features/purchasing/services/applyPurchasingChanges';
 import { applyStoreChanges } from '@/features/stores/services/applyStoreChanges';
 import type { PullPage } from '@/shared/api/types';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
@@ -26,6 +27,7 @@ export function applyPullPage(context: ServiceContext, page: PullPage): void {
     applyStoreChanges(context, page);
     applyCatalogChanges(context, page);
     applyInventoryChanges(context, page);
+    applyPurchasingChanges(context, page);
     applyZatcaChanges(context, page);
   });
 }

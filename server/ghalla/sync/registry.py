@@ -8,6 +8,7 @@ from ghalla.devices import sync as devices
 from ghalla.devices.models import Device
 from ghalla.devices.records import ChangeQueries, RecordHandler
 from ghalla.inventory import sync as inventory
+from ghalla.purchasing import sync as purchasing
 from ghalla.sales import sync as sales
 from ghalla.schemas import Schema
 from ghalla.zatca import sync as zatca
@@ -19,6 +20,7 @@ HANDLERS_BY_TYPE: dict[str, RecordHandler[Any]] = {
         *catalog.RECORD_HANDLERS,
         *inventory.RECORD_HANDLERS,
         *sales.RECORD_HANDLERS,
+        *purchasing.RECORD_HANDLERS,
     )
 }
 
@@ -27,6 +29,7 @@ CHANGE_SELECTORS: dict[str, Callable[[Device], ChangeQueries]] = {
     "zatca": zatca.select_changes,
     "catalog": catalog.select_changes,
     "inventory": inventory.select_changes,
+    "purchasing": purchasing.select_changes,
 }
 
 
@@ -35,3 +38,4 @@ class Changes(Schema):
     zatca: zatca.ZatcaChanges
     catalog: catalog.CatalogChanges
     inventory: inventory.InventoryChanges
+    purchasing: purchasing.PurchasingChanges

@@ -85,6 +85,14 @@ CREATE TABLE `signing_chains` (
 	`last_invoice_serial` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `suppliers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`phone` text NOT NULL,
+	`notes` text NOT NULL,
+	`is_deleted` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `payments` (
 	`sale_id` text NOT NULL,
 	`payment_index` integer NOT NULL,

@@ -1,0 +1,3 @@
+import type { RouteTable } from '@/shared/navigation/routes';
+
+export const inventoryRoutes: RouteTable = {};
