@@ -218,6 +218,23 @@ def upgrade() -> None:
         op.f("ix_products_store_id_version"), "products", ["store_id", "version"], unique=False
     )
     op.create_table(
+        "suppliers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("notes", sa.Text(), nullable=True),
+        sa.Column("has_purchases", sa.Boolean(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_suppliers_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_suppliers")),
+    )
+    op.create_index(
+        op.f("ix_suppliers_store_id_version"), "suppliers", ["store_id", "version"], unique=False
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("branch_id", sa.Uuid(), nullable=False),
@@ -284,6 +301,77 @@ def upgrade() -> None:
         op.f("ix_price_changes_product_id_changed_at"),
         "price_changes",
         ["product_id", "changed_at"],
+        unique=False,
+    )
+    op.create_table(
+        "purchases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("supplier_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "deleted",
+                "received",
+                "reversed",
+                name="purchasestatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("invoice_number", sa.Text(), nullable=False),
+        sa.Column(
+            "vat_mode",
+            sa.Enum("none", "inclusive", "exclusive", name="vatmode", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("net_total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("input_vat", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("business_date", sa.Date(), nullable=True),
+        sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_purchases_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_purchases_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_purchases")),
+    )
+    op.create_index(
+        op.f("ix_purchases_branch_id_received_at"),
+        "purchases",
+        ["branch_id", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchases_branch_id_version"), "purchases", ["branch_id", "version"], unique=False
+    )
+    op.create_index(
+        op.f("ix_purchases_store_id_business_date"),
+        "purchases",
+        ["store_id", "business_date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchases_store_id_received_at"),
+        "purchases",
+        ["store_id", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchases_store_id_reversed_at"),
+        "purchases",
+        ["store_id", "reversed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchases_supplier_id_received_at"),
+        "purchases",
+        ["supplier_id", "received_at"],
         unique=False,
     )
     op.create_table(
@@ -428,6 +516,21 @@ def upgrade() -> None:
             ["store_id"], ["stores.id"], name=op.f("fk_processed_records_store_id")
         ),
         sa.PrimaryKeyConstraint("device_id", "id", name=op.f("pk_processed_records")),
+    )
+    op.create_table(
+        "purchase_lines",
+        sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("line_index", sa.Integer(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=10, scale=3), nullable=False),
+        sa.Column("carton_count", sa.Integer(), nullable=True),
+        sa.Column("price", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("previous_average_cost", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["purchase_id"], ["purchases.id"], name=op.f("fk_purchase_lines_purchase_id")
+        ),
+        sa.PrimaryKeyConstraint("purchase_id", "line_index", name=op.f("pk_purchase_lines")),
     )
     op.create_table(
         "record_flags",
