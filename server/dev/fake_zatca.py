@@ -14,6 +14,7 @@ from dev.fake_certificates import get_vat_number, issue_certificate, parse_csr
 from ghalla.errors import InvalidInputError
 from ghalla.zatca.client import (
     Credentials,
+    Renewal,
     SignedDocument,
     ValidationResult,
     ZatcaEnvironment,
@@ -53,6 +54,10 @@ class FakeZatcaClient:
         except ValueError as error:
             raise ZatcaRefusedError("invalid_csr", str(error)) from error
 
+    def renew_credentials(self, credentials: Credentials, otp: str, csr: str) -> Renewal:
+        _authenticate_credentials(CsidType.PRODUCTION, credentials)
+        return Renewal(self.onboard_device(otp, csr), needs_compliance_check=True)
+
     def check_compliance(
         self, credentials: Credentials, document: SignedDocument
     ) -> ValidationResult:
@@ -64,7 +69,9 @@ class FakeZatcaClient:
         self._append_value(f"compliance:{credentials.request_id}", verified.type_code)
         return ValidationResult(is_accepted=True)
 
-    def request_production_credentials(self, credentials: Credentials) -> Credentials:
+    def request_production_credentials(
+        self, credentials: Credentials, previous_credentials: Credentials | None = None
+    ) -> Credentials:
         _authenticate_credentials(CsidType.COMPLIANCE, credentials)
         passed_codes = self._list_values(f"compliance:{credentials.request_id}")
         if missing_codes := COMPLIANCE_TYPE_CODES.difference(passed_codes):

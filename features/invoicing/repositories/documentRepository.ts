@@ -29,3 +29,13 @@ export function saveDocumentState(
 ): void {
   database.update(documents).set({ zatcaState: state, messages }).where(eq(documents.id, document_id)).run();
 }
+
+export function findOldestPendingTime(database: Database): number | undefined {
+  return database
+    .select({ issuedAt: documents.issuedAt })
+    .from(documents)
+    .where(eq(documents.zatcaState, 'pending'))
+    .orderBy(documents.issuedAt)
+    .limit(1)
+    .get()?.issuedAt;
+}

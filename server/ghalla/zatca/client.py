@@ -27,6 +27,13 @@ class Credentials:
 
 
 @dataclass(frozen=True)
+class Renewal:
+    credentials: Credentials
+    needs_compliance_check: bool
+    """True for compliance credentials, False if ZATCA issued production credentials at once."""
+
+
+@dataclass(frozen=True)
 class SignedDocument:
     uuid: str
     invoice_hash: str
@@ -65,13 +72,21 @@ class ZatcaClient(Protocol):
     def onboard_device(self, otp: str, csr: str) -> Credentials:
         """Exchange a portal OTP and a PEM CSR for compliance credentials."""
 
+    def renew_credentials(self, credentials: Credentials, otp: str, csr: str) -> Renewal:
+        """Begin replacing production credentials. ZATCA revokes them when the renewal ends."""
+
     def check_compliance(
         self, credentials: Credentials, document: SignedDocument
     ) -> ValidationResult:
         """Submit one test document that was signed with the compliance certificate."""
 
-    def request_production_credentials(self, credentials: Credentials) -> Credentials:
-        """Exchange compliance credentials whose three test documents have passed."""
+    def request_production_credentials(
+        self, credentials: Credentials, previous_credentials: Credentials | None = None
+    ) -> Credentials:
+        """Exchange compliance credentials whose three test documents have passed.
+
+        previous_credentials are the production credentials that a renewal replaces.
+        """
 
     def report_invoice(
         self, credentials: Credentials, document: SignedDocument
