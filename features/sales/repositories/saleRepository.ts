@@ -7,6 +7,9 @@ export type SaleLine = Omit<typeof saleLines.$inferSelect, 'saleId' | 'lineIndex
 export type Payment = Omit<typeof payments.$inferSelect, 'saleId' | 'paymentIndex'>;
 export type Sale = typeof sales.$inferSelect & { lines: SaleLine[]; payments: Payment[] };
 
+export type NewSaleLine = Omit<typeof saleLines.$inferInsert, 'saleId' | 'lineIndex'>;
+export type NewSale = typeof sales.$inferInsert & { lines: NewSaleLine[]; payments: Payment[] };
+
 export function findSale(database: Database, saleId: string): Sale | undefined {
   const sale = database.select().from(sales).where(eq(sales.id, saleId)).get();
   if (!sale) return undefined;
@@ -17,7 +20,7 @@ export function findSale(database: Database, saleId: string): Sale | undefined {
   };
 }
 
-export function insertSale(database: Database, sale: Sale): void {
+export function insertSale(database: Database, sale: NewSale): void {
   const saleId = sale.id;
   database.insert(sales).values(sale).run();
   database

@@ -12,6 +12,7 @@ import { deleteCart, findCart } from '../repositories/cartRepository';
 import { findSale, insertSale, type Payment } from '../repositories/saleRepository';
 import { computeCartTotals, computeLineTotal } from './cartTotals';
 import { encodeSale } from './saleEncoding';
+import { convertToInvoiceContent } from './saleInvoiceContent';
 
 export interface SaleRequest {
   cartId: string;
@@ -42,7 +43,7 @@ export function completeSale(context: ServiceContext, { cartId, cashierId, payme
       payments,
       ...totals,
     };
-    const xml = issueDocument(context, sale.id, { ...sale, paymentMethods: payments.map(payment => payment.method) });
+    const xml = issueDocument(context, sale.id, convertToInvoiceContent(sale));
     const record = appendRecord(
       context,
       { actorId: cashierId, approvedBy: cart.approvedBy },

@@ -2,9 +2,9 @@ import type { Schemas } from '@/shared/api/types';
 import { encodeMoney } from '@/shared/utils/money';
 import { encodeQuantity } from '@/shared/utils/quantity';
 
-import type { Sale } from '../repositories/saleRepository';
+import type { NewSale } from '../repositories/saleRepository';
 
-export function encodeSale(sale: Omit<Sale, 'sequenceNumber'>, xml: string): Schemas['SaleData'] {
+export function encodeSale(sale: Omit<NewSale, 'sequenceNumber'>, xml: string): Schemas['SaleData'] {
   return {
     id: sale.id,
     shift_id: sale.shiftId,

@@ -5,27 +5,48 @@ from sqlalchemy import select
 from ghalla.catalog.models import Product
 from ghalla.devices.models import FlagCode
 from ghalla.devices.records import RecordContext
-from ghalla.money import compute_vat, round_money
-from ghalla.sales.models import Sale, Shift
+from ghalla.money import ZERO, compute_vat, round_money
+from ghalla.sales.models import Sale, SaleType, Shift
+from ghalla.sales.refunds import list_credit_notes, sum_returned_quantities
 
 
 def find_anomalies(context: RecordContext, sale: Sale) -> set[FlagCode]:
-    codes = _check_shift(context, sale) | _check_products(context, sale)
+    check_lines = _check_products if sale.type is SaleType.INVOICE else _check_refund
+    codes = _check_shift(context, sale) | check_lines(context, sale)
     if not _has_consistent_totals(sale):
         codes.add(FlagCode.TOTALS_MISMATCH)
     return codes
 
 
 def _has_consistent_totals(sale: Sale) -> bool:
+    # The lines of a credit note are prorated, so they can differ from quantity x price.
+    has_consistent_lines = sale.type is SaleType.CREDIT_NOTE or all(
+        line.total == round_money(line.quantity * line.unit_price) - line.discount
+        for line in sale.lines
+    )
     return (
-        all(
-            line.total == round_money(line.quantity * line.unit_price) - line.discount
-            for line in sale.lines
-        )
+        has_consistent_lines
         and sale.total == sum(line.total for line in sale.lines) - sale.discount
         and sale.total == sum(payment.amount for payment in sale.payments)
         and sale.vat == compute_vat(sale.total)
     )
+
+
+def _check_refund(context: RecordContext, credit_note: Sale) -> set[FlagCode]:
+    original = context.session.scalar(
+        select(Sale).filter_by(
+            id=credit_note.original_sale_id, store_id=credit_note.store_id, type=SaleType.INVOICE
+        )
+    )
+    if original is None:
+        return {FlagCode.MISSING_REFERENCE}
+    credit_notes = list_credit_notes(context.session, original)
+    sold_quantities = {line.line_index: line.quantity for line in original.lines}
+    is_excessive = sum(note.total for note in credit_notes) > original.total or any(
+        quantity > sold_quantities.get(line_index, ZERO)
+        for line_index, quantity in sum_returned_quantities(credit_notes).items()
+    )
+    return {FlagCode.EXCESS_REFUND} if is_excessive else set()
 
 
 def _check_shift(context: RecordContext, sale: Sale) -> set[FlagCode]:

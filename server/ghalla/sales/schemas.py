@@ -5,8 +5,9 @@ from pydantic import Field
 
 from ghalla.catalog.models import SellMode
 from ghalla.devices.records import DeviceRecord
-from ghalla.sales.models import PaymentMethod
-from ghalla.schemas import Money, Quantity, Schema, ShortText
+from ghalla.inventory.models import WasteReason
+from ghalla.sales.models import CashDirection, PaymentMethod
+from ghalla.schemas import Money, MoneySum, Name, Quantity, Schema, ShortText
 from ghalla.zatca.schemas import DocumentXml
 
 MAX_SALE_LINES = 300
@@ -16,6 +17,20 @@ MAX_SALE_PAYMENTS = 20
 class ShiftOpenData(Schema):
     id: UUID
     opening_cash: Money
+
+
+class ShiftCloseData(Schema):
+    id: UUID
+    counted_cash: Money
+    expected_cash: MoneySum
+
+
+class CashMovementData(Schema):
+    id: UUID
+    shift_id: UUID
+    direction: CashDirection
+    amount: Money
+    reason: Name
 
 
 class SaleLineData(Schema):
@@ -36,15 +51,31 @@ class PaymentData(Schema):
     card_reference: ShortText | None
 
 
-class SaleData(Schema):
+class SaleFields(Schema):
     id: UUID
     shift_id: UUID
     invoice_number: ShortText
     discount: Money
-    lines: list[SaleLineData] = Field(min_length=1, max_length=MAX_SALE_LINES)
     payments: list[PaymentData] = Field(max_length=MAX_SALE_PAYMENTS)
     xml: DocumentXml
     """The signed document. The stored number, issue time, total and VAT are read from it."""
+
+
+class SaleData(SaleFields):
+    lines: list[SaleLineData] = Field(min_length=1, max_length=MAX_SALE_LINES)
+
+
+class CreditNoteLineData(SaleLineData):
+    original_line_index: int = Field(ge=0, lt=MAX_SALE_LINES)
+
+
+class CreditNoteData(SaleFields):
+    lines: list[CreditNoteLineData] = Field(min_length=1, max_length=MAX_SALE_LINES)
+    original_sale_id: UUID
+    is_void: bool
+    reason: Name
+    waste_reason: WasteReason | None
+    """Null if the goods go back into stock."""
 
 
 class ShiftOpenRecord(DeviceRecord):
@@ -55,3 +86,18 @@ class ShiftOpenRecord(DeviceRecord):
 class SaleRecord(DeviceRecord):
     type: Literal["sale"]
     payload: SaleData
+
+
+class CreditNoteRecord(DeviceRecord):
+    type: Literal["credit_note"]
+    payload: CreditNoteData
+
+
+class CashMovementRecord(DeviceRecord):
+    type: Literal["cash_movement"]
+    payload: CashMovementData
+
+
+class ShiftCloseRecord(DeviceRecord):
+    type: Literal["shift_close"]
+    payload: ShiftCloseData

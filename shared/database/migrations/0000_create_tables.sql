@@ -115,6 +115,7 @@ CREATE TABLE `sale_lines` (
 	`unit_price` integer NOT NULL,
 	`discount` integer NOT NULL,
 	`total` integer NOT NULL,
+	`original_line_index` integer,
 	PRIMARY KEY(`sale_id`, `line_index`),
 	FOREIGN KEY (`sale_id`) REFERENCES `sales`(`id`) ON UPDATE no action ON DELETE cascade
 );
@@ -130,21 +131,41 @@ CREATE TABLE `sales` (
 	`subtotal` integer NOT NULL,
 	`vat` integer NOT NULL,
 	`total` integer NOT NULL,
+	`original_sale_id` text,
+	`original_invoice_number` text,
+	`reason` text,
+	`is_void` integer DEFAULT false NOT NULL,
 	`sequence_number` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `sales_invoiceNumber_unique` ON `sales` (`invoice_number`);--> statement-breakpoint
-CREATE INDEX `sales_shift` ON `sales` (`shift_id`);--> statement-breakpoint
+CREATE INDEX `sales_shift` ON `sales` (`shift_id`,`sequence_number`);--> statement-breakpoint
 CREATE INDEX `sales_issued_at` ON `sales` (`issued_at`);--> statement-breakpoint
+CREATE INDEX `sales_sequence_number` ON `sales` (`sequence_number`);--> statement-breakpoint
+CREATE INDEX `sales_original` ON `sales` (`original_sale_id`);--> statement-breakpoint
+CREATE TABLE `cash_movements` (
+	`id` text PRIMARY KEY NOT NULL,
+	`shift_id` text NOT NULL,
+	`direction` text NOT NULL,
+	`amount` integer NOT NULL,
+	`reason` text NOT NULL,
+	`occurred_at` integer NOT NULL,
+	FOREIGN KEY (`shift_id`) REFERENCES `shifts`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `cash_movements_shift` ON `cash_movements` (`shift_id`,`occurred_at`);--> statement-breakpoint
 CREATE TABLE `shifts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`cashier_id` text NOT NULL,
 	`opened_at` integer NOT NULL,
 	`opening_cash` integer NOT NULL,
-	`closed_at` integer
+	`closed_at` integer,
+	`closed_by` text,
+	`counted_cash` integer
 );
 --> statement-breakpoint
 CREATE INDEX `shifts_closed_at` ON `shifts` (`closed_at`);--> statement-breakpoint
+CREATE INDEX `shifts_cashier` ON `shifts` (`cashier_id`,`closed_at`);--> statement-breakpoint
 CREATE TABLE `branches` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

@@ -18,10 +18,21 @@ export const sales = sqliteTable(
     subtotal: integer().notNull(),
     vat: integer().notNull(),
     total: integer().notNull(),
+    /** The invoice that a credit note refunds. It is not in this table if a retired device issued it. */
+    originalSaleId: text(),
+    originalInvoiceNumber: text(),
+    reason: text(),
+    /** True for a credit note that cancels its whole invoice. */
+    isVoid: integer({ mode: 'boolean' }).notNull().default(false),
     /** The outbox record that carries the sale. */
     sequenceNumber: integer().notNull(),
   },
-  table => [index('sales_shift').on(table.shiftId), index('sales_issued_at').on(table.issuedAt)]
+  table => [
+    index('sales_shift').on(table.shiftId, table.sequenceNumber),
+    index('sales_issued_at').on(table.issuedAt),
+    index('sales_sequence_number').on(table.sequenceNumber),
+    index('sales_original').on(table.originalSaleId),
+  ]
 );
 
 export const saleLines = sqliteTable(
@@ -40,6 +51,8 @@ export const saleLines = sqliteTable(
     discount: integer().notNull(),
     /** Including VAT, after the line discount and before the cart discount. */
     total: integer().notNull(),
+    /** The invoice line that a credit note line refunds. */
+    originalLineIndex: integer(),
   },
   table => [primaryKey({ columns: [table.saleId, table.lineIndex] })]
 );

@@ -1,5 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Schemas } from '@/shared/api/types';
+
 export const shifts = sqliteTable(
   'shifts',
   {
@@ -8,6 +10,24 @@ export const shifts = sqliteTable(
     openedAt: integer().notNull(),
     openingCash: integer().notNull(),
     closedAt: integer(),
+    closedBy: text(),
+    countedCash: integer(),
   },
-  table => [index('shifts_closed_at').on(table.closedAt)]
+  table => [index('shifts_closed_at').on(table.closedAt), index('shifts_cashier').on(table.cashierId, table.closedAt)]
+);
+
+/** Cash put into or taken from the drawer outside a sale. */
+export const cashMovements = sqliteTable(
+  'cash_movements',
+  {
+    id: text().primaryKey(),
+    shiftId: text()
+      .notNull()
+      .references(() => shifts.id, { onDelete: 'cascade' }),
+    direction: text().$type<Schemas['CashDirection']>().notNull(),
+    amount: integer().notNull(),
+    reason: text().notNull(),
+    occurredAt: integer().notNull(),
+  },
+  table => [index('cash_movements_shift').on(table.shiftId, table.occurredAt)]
 );

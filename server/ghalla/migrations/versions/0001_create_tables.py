@@ -597,6 +597,9 @@ def upgrade() -> None:
         sa.Column("subtotal", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("vat", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("total", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("original_sale_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("is_void", sa.Boolean(), nullable=False),
         sa.Column("posted_version", sa.BigInteger(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_sales_branch_id")),
@@ -604,6 +607,7 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_sales_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_sales")),
     )
+    op.create_index(op.f("ix_sales_original_sale_id"), "sales", ["original_sale_id"], unique=False)
     op.create_index(op.f("ix_sales_shift_id"), "sales", ["shift_id"], unique=False)
     op.create_index(
         op.f("ix_sales_store_id_invoice_number"),
@@ -627,20 +631,61 @@ def upgrade() -> None:
         sa.Column("business_date", sa.Date(), nullable=False),
         sa.Column("opening_cash", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("closed_by", sa.Uuid(), nullable=True),
         sa.Column("counted_cash", sa.Numeric(precision=10, scale=2), nullable=True),
         sa.Column("expected_cash", sa.Numeric(precision=20, scale=2), nullable=True),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["branch_id"], ["branches.id"], name=op.f("fk_shifts_branch_id")),
         sa.ForeignKeyConstraint(["cashier_id"], ["members.id"], name=op.f("fk_shifts_cashier_id")),
+        sa.ForeignKeyConstraint(["closed_by"], ["members.id"], name=op.f("fk_shifts_closed_by")),
         sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_shifts_device_id")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_shifts_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_shifts")),
+    )
+    op.create_index(
+        op.f("ix_shifts_store_id"),
+        "shifts",
+        ["store_id"],
+        unique=False,
+        postgresql_where=sa.text("closed_at IS NULL"),
     )
     op.create_index(
         op.f("ix_shifts_store_id_business_date"),
         "shifts",
         ["store_id", "business_date"],
         unique=False,
+    )
+    op.create_table(
+        "cash_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "direction",
+            sa.Enum("paid_in", "paid_out", name="cashdirection", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_cash_movements_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_cash_movements_member_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["shift_id"], ["shifts.id"], name=op.f("fk_cash_movements_shift_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_cash_movements_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cash_movements")),
+    )
+    op.create_index(
+        op.f("ix_cash_movements_shift_id"), "cash_movements", ["shift_id"], unique=False
     )
     op.create_table(
         "documents",
@@ -689,6 +734,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("sale_id", "payment_index", name=op.f("pk_payments")),
     )
     op.create_table(
+        "refund_claims",
+        sa.Column("sale_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_refund_claims_device_id")
+        ),
+        sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_refund_claims_sale_id")),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_refund_claims_store_id")
+        ),
+        sa.PrimaryKeyConstraint("sale_id", name=op.f("pk_refund_claims")),
+    )
+    op.create_table(
         "sale_lines",
         sa.Column("sale_id", sa.Uuid(), nullable=False),
         sa.Column("line_index", sa.Integer(), nullable=False),
@@ -704,6 +763,9 @@ def upgrade() -> None:
         sa.Column("unit_price", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("discount", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("total", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("cart_discount_share", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("net_amount", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("original_line_index", sa.Integer(), nullable=True),
         sa.ForeignKeyConstraint(["sale_id"], ["sales.id"], name=op.f("fk_sale_lines_sale_id")),
         sa.PrimaryKeyConstraint("sale_id", "line_index", name=op.f("pk_sale_lines")),
     )

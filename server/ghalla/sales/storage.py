@@ -1,0 +1,58 @@
+"""The rows of a signed invoice or credit note."""
+
+from ghalla.devices.records import RecordContext
+from ghalla.sales.allocation import allocate_amount
+from ghalla.sales.models import Payment, Sale, SaleLine, SaleType
+from ghalla.sales.schemas import CreditNoteData, SaleData
+from ghalla.stores.business_day import compute_business_date
+from ghalla.stores.versioning import get_write_version
+from ghalla.zatca.archive import archive_document
+from ghalla.zatca.verification import VerifiedDocument
+
+
+def store_sale(context: RecordContext, data: SaleData | CreditNoteData) -> Sale:
+    """Archive the signed document of data and add its sale, lines and payments."""
+    document = archive_document(context, data.id, data.xml)
+    device, record = context.device, context.record
+    sale = Sale(
+        id=data.id,
+        type=SaleType.INVOICE if isinstance(data, SaleData) else SaleType.CREDIT_NOTE,
+        store_id=device.store_id,
+        branch_id=device.branch_id,
+        device_id=device.id,
+        shift_id=data.shift_id,
+        cashier_id=record.actor_id,
+        approved_by=record.approved_by,
+        invoice_number=document.invoice_number,
+        issued_at=document.issued_at,
+        occurred_at=record.occurred_at,
+        business_date=compute_business_date(device.store, record.occurred_at),
+        discount=data.discount,
+        subtotal=document.total - document.vat,
+        vat=document.vat,
+        total=document.total,
+        posted_version=get_write_version(context.session),
+        lines=_build_lines(data, document),
+        payments=[
+            Payment(payment_index=index, **payment.model_dump())
+            for index, payment in enumerate(data.payments)
+        ],
+        **data.model_dump(include={"original_sale_id", "reason", "is_void"}),
+    )
+    context.session.add(sale)
+    return sale
+
+
+def _build_lines(data: SaleData | CreditNoteData, document: VerifiedDocument) -> list[SaleLine]:
+    """Allocate the signed amounts, so that the lines add up even if data disagrees with them."""
+    paid_amounts = allocate_amount(document.total, [line.total for line in data.lines])
+    net_amounts = allocate_amount(document.total - document.vat, paid_amounts)
+    return [
+        SaleLine(
+            line_index=index,
+            cart_discount_share=line.total - paid_amounts[index],
+            net_amount=net_amounts[index],
+            **line.model_dump(),
+        )
+        for index, line in enumerate(data.lines)
+    ]
