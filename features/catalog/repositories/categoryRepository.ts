@@ -1,15 +1,24 @@
 import { eq } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
+import { replaceRows } from '@/shared/database/replaceRows';
 import { categories } from '@/shared/database/schema/catalog';
-import { upsertRow } from '@/shared/database/upsertRow';
 
 export type Category = typeof categories.$inferSelect;
 
-export function listCategories(database: Database): Category[] {
-  return database.select().from(categories).where(eq(categories.isDeleted, false)).orderBy(categories.sortOrder).all();
+export function findCategory(database: Database, categoryId: string): Category | undefined {
+  return database.select().from(categories).where(eq(categories.id, categoryId)).get();
 }
 
-export function upsertCategory(database: Database, category: Category): void {
-  upsertRow(database, categories, category);
+export function listCategories(database: Database): Category[] {
+  return database
+    .select()
+    .from(categories)
+    .where(eq(categories.isDeleted, false))
+    .orderBy(categories.sortOrder, categories.id)
+    .all();
+}
+
+export function upsertCategories(database: Database, rows: Category[]): void {
+  replaceRows(database, categories, rows);
 }

@@ -1,8 +1,9 @@
-import { and, eq, max } from 'drizzle-orm';
+import { and, eq, inArray, max, type SQL } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
+import { replaceRows } from '@/shared/database/replaceRows';
 import { products } from '@/shared/database/schema/catalog';
-import { upsertRow } from '@/shared/database/upsertRow';
+import { requireValue } from '@/shared/utils/errors';
 
 export type Product = typeof products.$inferSelect;
 
@@ -10,33 +11,46 @@ export function findProduct(database: Database, productId: string | undefined): 
   return productId ? database.select().from(products).where(eq(products.id, productId)).get() : undefined;
 }
 
+export function getProduct(database: Database, productId: string): Product {
+  return requireValue(findProduct(database, productId), `product ${productId}`);
+}
+
 export function listActiveProducts(database: Database): Product[] {
-  return database
-    .select()
-    .from(products)
-    .where(eq(products.isArchived, false))
-    .orderBy(products.sortOrder, products.nameAr)
-    .all();
+  return listProducts(database, { isArchived: false });
+}
+
+export function listArchivedProducts(database: Database): Product[] {
+  return listProducts(database, { isArchived: true });
 }
 
 export function listQuickKeys(database: Database): Product[] {
-  return database
-    .select()
-    .from(products)
-    .where(and(eq(products.isArchived, false), eq(products.isQuickKey, true)))
-    .orderBy(products.sortOrder, products.nameAr)
-    .all();
+  return listProducts(database, { isArchived: false, condition: eq(products.isQuickKey, true) });
+}
+
+export function listActiveProductsByCode(database: Database, field: 'barcode' | 'plu', codes: string[]): Product[] {
+  return listProducts(database, { isArchived: false, condition: inArray(products[field], codes) });
 }
 
 export function getNextSortOrder(database: Database): number {
-  return (
-    (database
-      .select({ last: max(products.sortOrder) })
-      .from(products)
-      .get()?.last ?? -1) + 1
-  );
+  const row = database
+    .select({ last: max(products.sortOrder) })
+    .from(products)
+    .get();
+  return (row?.last ?? -1) + 1;
 }
 
-export function upsertProduct(database: Database, product: Product): void {
-  upsertRow(database, products, product);
+export function upsertProducts(database: Database, rows: Product[]): void {
+  replaceRows(database, products, rows);
+}
+
+function listProducts(
+  database: Database,
+  { isArchived, condition }: { isArchived: boolean; condition?: SQL }
+): Product[] {
+  return database
+    .select()
+    .from(products)
+    .where(and(eq(products.isArchived, isArchived), condition))
+    .orderBy(products.sortOrder, products.nameAr, products.id)
+    .all();
 }

@@ -1,21 +1,55 @@
 import type { PullPage } from '@/shared/api/types';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
+import type { Database } from '@/shared/database/database';
 import { listPendingPayloads } from '@/shared/database/outbox';
+import type { Instant } from '@/shared/utils/dates';
 
-import { upsertCategory } from '../repositories/categoryRepository';
-import { upsertProduct } from '../repositories/productRepository';
-import { decodeCategory, decodeProduct } from './catalogEncoding';
+import { findCategory, upsertCategories } from '../repositories/categoryRepository';
+import { savePriceChanges } from '../repositories/priceChangeRepository';
+import { findScopedPrice, saveScopedPrices, type ScopedPrice } from '../repositories/priceRepository';
+import { findProduct, upsertProducts } from '../repositories/productRepository';
+import {
+  decodeCategory,
+  decodePriceChange,
+  decodeProduct,
+  decodeScopedPrice,
+  decodeStorePrice,
+} from './catalogEncoding';
+import { expirePrices } from './changePrices';
 
-/** An edit made while the pull was in flight is kept. The server sends the row again once it has the edit. */
-export function applyCatalogChanges({ database }: ServiceContext, page: PullPage): void {
-  const { categories, products } = page.changes.catalog;
-  const pendingProducts = new Map(listPendingPayloads(database, 'product').map(edit => [edit.id, edit]));
-  const pendingPrices = new Map(
-    listPendingPayloads(database, 'price_change').map(edit => [edit.product_id, edit.new_price])
+/** A later edit that is still in the outbox is kept. The server sends the row again once it has that edit. */
+export function applyCatalogChanges(context: ServiceContext, page: PullPage): void {
+  const { database } = context;
+  const { categories, products, branch_prices, price_changes } = page.changes.catalog;
+  const prices = [...products.map(decodeStorePrice), ...branch_prices.map(decodeScopedPrice)];
+  upsertCategories(database, mergeRows(database, 'category', categories.map(decodeCategory), findCategory));
+  upsertProducts(database, mergeRows(database, 'product', products.map(decodeProduct), findProduct));
+  saveScopedPrices(database, mergePrices(database, prices));
+  savePriceChanges(database, price_changes.map(decodePriceChange));
+  expirePrices(context);
+}
+
+function mergeRows<Row extends { id: string; updatedAt: Instant }>(
+  database: Database,
+  recordType: 'category' | 'product',
+  pulledRows: Row[],
+  findLocalRow: (database: Database, id: string) => Row | undefined
+): Row[] {
+  const pendingIds = new Set(listPendingPayloads(database, recordType).map(edit => edit.id));
+  return pulledRows.map(row => (pendingIds.has(row.id) ? selectLatest(row, findLocalRow(database, row.id)) : row));
+}
+
+function mergePrices(database: Database, pulledRows: ScopedPrice[]): ScopedPrice[] {
+  const pendingKeys = new Set(
+    listPendingPayloads(database, 'price_change').map(edit => `${edit.product_id}/${edit.scope}`)
   );
-  categories.forEach(category => upsertCategory(database, decodeCategory(category)));
-  for (const product of products) {
-    const price = pendingPrices.get(product.id) ?? product.price;
-    upsertProduct(database, decodeProduct({ ...product, ...pendingProducts.get(product.id), price }));
-  }
+  return pulledRows.map(row =>
+    pendingKeys.has(`${row.productId}/${row.scope}`)
+      ? selectLatest(row, findScopedPrice(database, row.productId, row.scope))
+      : row
+  );
+}
+
+function selectLatest<Row extends { updatedAt: Instant }>(pulledRow: Row, localRow: Row | undefined): Row {
+  return localRow && localRow.updatedAt > pulledRow.updatedAt ? localRow : pulledRow;
 }

@@ -1,16 +1,21 @@
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { runTransaction } from '@/shared/database/database';
 import { type Actor, appendRecord } from '@/shared/database/outbox';
+import { requireValue } from '@/shared/utils/errors';
 
-import { getNextSortOrder, type Product, upsertProduct } from '../repositories/productRepository';
+import { findScopedPrice, saveScopedPrices } from '../repositories/priceRepository';
+import { getNextSortOrder, getProduct, type Product, upsertProducts } from '../repositories/productRepository';
 import { encodeProduct } from './catalogEncoding';
+import { getEditTime } from './editTime';
+import { normalizePlu } from './productLookup';
 
-export type NewProduct = Pick<Product, 'nameAr' | 'nameEn' | 'sellMode' | 'price'> & Partial<Omit<Product, 'id'>>;
+/** The price is changed by changePrices. */
+export type ProductChanges = Partial<Omit<Product, 'id' | 'price' | 'updatedAt'>>;
+export type NewProduct = Pick<Product, 'nameAr' | 'nameEn' | 'sellMode' | 'price'> & ProductChanges;
 
 export function createProduct(context: ServiceContext, actor: Actor, fields: NewProduct): Product {
   const { database, platform } = context;
   const product: Product = {
-    id: platform.crypto.generateId(),
     categoryId: null,
     supplierId: null,
     aliases: [],
@@ -22,10 +27,35 @@ export function createProduct(context: ServiceContext, actor: Actor, fields: New
     reorderLevel: 0,
     isArchived: false,
     ...fields,
+    id: platform.crypto.generateId(),
+    updatedAt: getEditTime(context),
   };
-  runTransaction(database, () => {
-    upsertProduct(database, product);
-    appendRecord(context, actor, 'product', encodeProduct(product));
+  const { id: productId, price, updatedAt } = product;
+  return runTransaction(database, () => {
+    saveScopedPrices(database, [{ productId, scope: 'store', price, expiresAt: null, isExpired: false, updatedAt }]);
+    return writeProduct(context, actor, product);
   });
+}
+
+export function updateProduct(
+  context: ServiceContext,
+  actor: Actor,
+  productId: string,
+  changes: ProductChanges
+): Product {
+  const previous = getProduct(context.database, productId);
+  const product = { ...previous, ...changes, updatedAt: getEditTime(context, previous.updatedAt) };
+  return runTransaction(context.database, () => writeProduct(context, actor, product));
+}
+
+function writeProduct(context: ServiceContext, actor: Actor, fields: Product): Product {
+  const { database } = context;
+  const product = { ...fields, plu: fields.plu && normalizePlu(fields.plu) };
+  const storePrice = requireValue(
+    findScopedPrice(database, product.id, 'store')?.price,
+    `the price of product ${product.id}`
+  );
+  upsertProducts(database, [product]);
+  appendRecord(context, actor, 'product', encodeProduct({ ...product, price: storePrice }));
   return product;
 }

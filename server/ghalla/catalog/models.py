@@ -1,8 +1,9 @@
 from datetime import datetime
+from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Text
+from sqlalchemy import ARRAY, ForeignKey, Index, Numeric, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ghalla.database import IdColumn, MoneyColumn, QuantityColumn
@@ -12,6 +13,14 @@ from ghalla.stores.models import StoreRow, Versioned
 class SellMode(StrEnum):
     WEIGHT = "weight"
     UNIT = "unit"
+
+
+class PriceScope(StrEnum):
+    """Where and for how long a price applies. Each scope overrides those listed before it."""
+
+    STORE = "store"
+    BRANCH = "branch"
+    BRANCH_TODAY = "branch_today"
 
 
 class Category(Versioned, StoreRow):
@@ -52,12 +61,31 @@ class Product(Versioned, StoreRow):
     updated_at: Mapped[datetime]
 
 
-class PriceChange(StoreRow):
+class BranchPrice(Versioned, StoreRow):
+    """A branch's override of a product's store price."""
+
+    __tablename__ = "branch_prices"
+    __table_args__ = (Index(None, "branch_id", "version"),)
+
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"), primary_key=True)
+    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True)
+    scope: Mapped[PriceScope] = mapped_column(primary_key=True)
+    price: Mapped[Decimal | None] = mapped_column(Numeric(10, 2))
+    """None once the override is removed."""
+    expires_at: Mapped[datetime | None]
+    updated_at: Mapped[datetime]
+
+
+class PriceChange(Versioned, StoreRow):
     __tablename__ = "price_changes"
-    __table_args__ = (Index(None, "product_id", "changed_at"),)
+    __table_args__ = (Index(None, "store_id", "version"), Index(None, "store_id", "changed_at"))
 
     id: Mapped[IdColumn]
     product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
+    scope: Mapped[PriceScope] = mapped_column(default=PriceScope.STORE)
+    branch_id: Mapped[UUID | None] = mapped_column(ForeignKey("branches.id"))
+    """None for a change of the store price."""
+    is_removal: Mapped[bool] = mapped_column(default=False)
     old_price: Mapped[MoneyColumn]
     new_price: Mapped[MoneyColumn]
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))

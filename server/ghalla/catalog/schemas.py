@@ -1,19 +1,25 @@
 from datetime import datetime
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, model_validator
 
-from ghalla.catalog.models import SellMode
+from ghalla.catalog.models import PriceScope, SellMode
 from ghalla.devices.records import DeviceRecord
-from ghalla.schemas import Money, Name, Quantity, Schema, ShortText
+from ghalla.schemas import Instant, Money, Name, Quantity, Schema, ShortText
 
 Barcode = Annotated[str, StringConstraints(pattern=r"^[!-~]{1,48}$")]
 Plu = Annotated[str, StringConstraints(pattern=r"^[0-9]{5}$")]
 SortOrder = Annotated[int, Field(ge=0, le=1_000_000)]
 
 
-class CategoryData(Schema):
+class CatalogEdit(Schema):
+    updated_at: Instant | None = None
+    """Orders conflicting edits, and defaults to the record's occurred_at. A device keeps it later
+    than the value that the edit replaces, even if its clock has stepped back."""
+
+
+class CategoryData(CatalogEdit):
     id: UUID
     name_ar: Name
     name_en: ShortText
@@ -21,7 +27,11 @@ class CategoryData(Schema):
     is_deleted: bool
 
 
-class ProductData(Schema):
+class CategoryResponse(CategoryData):
+    updated_at: datetime
+
+
+class ProductData(CatalogEdit):
     id: UUID
     category_id: UUID | None
     supplier_id: UUID | None
@@ -41,14 +51,48 @@ class ProductData(Schema):
 
 
 class ProductResponse(ProductData):
+    updated_at: datetime
     price_updated_at: datetime
 
 
-class PriceChangeData(Schema):
+class PriceChangeData(CatalogEdit):
     id: UUID
     product_id: UUID
     old_price: Money
     new_price: Money
+    scope: PriceScope = PriceScope.STORE
+    """A branch scope refers to the branch of the device."""
+    is_removal: bool = False
+    """Removes the override of scope. new_price is then the price that applies without it."""
+    expires_at: Instant | None = None
+
+    @model_validator(mode="after")
+    def check_scope(self) -> Self:
+        if self.is_removal and self.scope is PriceScope.STORE:
+            raise ValueError("is_removal requires a branch scope, found scope=store")
+        must_expire = self.scope is PriceScope.BRANCH_TODAY and not self.is_removal
+        if must_expire != (self.expires_at is not None):
+            raise ValueError("expires_at must be set for a branch_today price, and only for one")
+        return self
+
+
+class PriceChangeResponse(Schema):
+    id: UUID
+    product_id: UUID
+    scope: PriceScope
+    is_removal: bool
+    old_price: Money
+    new_price: Money
+    member_id: UUID
+    changed_at: datetime
+
+
+class BranchPriceResponse(Schema):
+    product_id: UUID
+    scope: PriceScope
+    price: Money | None
+    expires_at: datetime | None
+    updated_at: datetime
 
 
 class CategoryRecord(DeviceRecord):

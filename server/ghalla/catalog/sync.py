@@ -1,37 +1,51 @@
 """The catalog records that devices push and the rows that they pull."""
 
+from datetime import timedelta
 from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import or_, select
 
-from ghalla.catalog import service
-from ghalla.catalog.models import Category, Product
+from ghalla.catalog import prices, service
+from ghalla.catalog.models import BranchPrice, Category, PriceChange, Product
 from ghalla.catalog.schemas import (
-    CategoryData,
+    BranchPriceResponse,
     CategoryRecord,
+    CategoryResponse,
     PriceChangeRecord,
+    PriceChangeResponse,
     ProductRecord,
     ProductResponse,
 )
+from ghalla.clock import get_current_time
 from ghalla.devices.models import Device
 from ghalla.devices.records import ChangeQueries, RecordHandler
 from ghalla.schemas import Schema
 from ghalla.stores.permissions import Permission
 
+PULLED_HISTORY_AGE = timedelta(days=90)
+
 RECORD_HANDLERS: list[RecordHandler[Any]] = [
     RecordHandler(CategoryRecord, Permission.MANAGE_CATALOG, service.save_category),
     RecordHandler(ProductRecord, Permission.MANAGE_CATALOG, service.save_product),
-    RecordHandler(PriceChangeRecord, Permission.MANAGE_CATALOG, service.change_price),
+    RecordHandler(PriceChangeRecord, Permission.MANAGE_CATALOG, prices.change_price),
 ]
 
 
 class CatalogChanges(Schema):
-    categories: list[CategoryData]
+    categories: list[CategoryResponse]
     products: list[ProductResponse]
+    branch_prices: list[BranchPriceResponse]
+    price_changes: list[PriceChangeResponse]
 
 
 def select_changes(device: Device) -> ChangeQueries:
     return {
         "categories": select(Category).filter_by(store_id=device.store_id),
         "products": select(Product).filter_by(store_id=device.store_id),
+        "branch_prices": select(BranchPrice).filter_by(branch_id=device.branch_id),
+        "price_changes": select(PriceChange).where(
+            PriceChange.store_id == device.store_id,
+            or_(PriceChange.branch_id.is_(None), PriceChange.branch_id == device.branch_id),
+            PriceChange.changed_at > get_current_time() - PULLED_HISTORY_AGE,
+        ),
     }

@@ -10,12 +10,15 @@ CREATE TABLE `categories` (
 	`name_ar` text NOT NULL,
 	`name_en` text NOT NULL,
 	`sort_order` integer NOT NULL,
-	`is_deleted` integer NOT NULL
+	`is_deleted` integer NOT NULL,
+	`updated_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `price_changes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`product_id` text NOT NULL,
+	`scope` text NOT NULL,
+	`is_removal` integer NOT NULL,
 	`old_price` integer NOT NULL,
 	`new_price` integer NOT NULL,
 	`member_id` text NOT NULL,
@@ -23,6 +26,17 @@ CREATE TABLE `price_changes` (
 );
 --> statement-breakpoint
 CREATE INDEX `price_changes_product` ON `price_changes` (`product_id`,`changed_at`);--> statement-breakpoint
+CREATE TABLE `product_prices` (
+	`product_id` text NOT NULL,
+	`scope` text NOT NULL,
+	`price` integer,
+	`expires_at` integer,
+	`is_expired` integer NOT NULL,
+	`updated_at` integer NOT NULL,
+	PRIMARY KEY(`product_id`, `scope`)
+);
+--> statement-breakpoint
+CREATE INDEX `product_prices_scope` ON `product_prices` (`scope`);--> statement-breakpoint
 CREATE TABLE `products` (
 	`id` text PRIMARY KEY NOT NULL,
 	`category_id` text,
@@ -38,7 +52,8 @@ CREATE TABLE `products` (
 	`is_quick_key` integer NOT NULL,
 	`sort_order` integer NOT NULL,
 	`reorder_level` integer NOT NULL,
-	`is_archived` integer NOT NULL
+	`is_archived` integer NOT NULL,
+	`updated_at` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `products_barcode` ON `products` (`barcode`);--> statement-breakpoint

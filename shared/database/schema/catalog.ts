@@ -1,5 +1,6 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { Schemas } from '@/shared/api/types';
 import type { SellMode } from '@/shared/utils/quantity';
 
 export const categories = sqliteTable('categories', {
@@ -8,6 +9,7 @@ export const categories = sqliteTable('categories', {
   nameEn: text().notNull(),
   sortOrder: integer().notNull(),
   isDeleted: integer({ mode: 'boolean' }).notNull(),
+  updatedAt: integer().notNull(),
 });
 
 export const products = sqliteTable(
@@ -20,7 +22,7 @@ export const products = sqliteTable(
     nameEn: text().notNull(),
     aliases: text({ mode: 'json' }).$type<string[]>().notNull(),
     sellMode: text().$type<SellMode>().notNull(),
-    /** Halalas per kg or per unit, including VAT. */
+    /** The price in effect at this branch, derived from product_prices: halalas per kg or unit, including VAT. */
     price: integer().notNull(),
     barcode: text(),
     plu: text(),
@@ -29,8 +31,24 @@ export const products = sqliteTable(
     sortOrder: integer().notNull(),
     reorderLevel: integer().notNull(),
     isArchived: integer({ mode: 'boolean' }).notNull(),
+    updatedAt: integer().notNull(),
   },
   table => [index('products_barcode').on(table.barcode), index('products_plu').on(table.plu)]
+);
+
+/** A product's store price, and this branch's overrides of it. */
+export const productPrices = sqliteTable(
+  'product_prices',
+  {
+    productId: text().notNull(),
+    scope: text().$type<Schemas['PriceScope']>().notNull(),
+    /** Null for an override that was removed. */
+    price: integer(),
+    expiresAt: integer(),
+    isExpired: integer({ mode: 'boolean' }).notNull(),
+    updatedAt: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.productId, table.scope] }), index('product_prices_scope').on(table.scope)]
 );
 
 export const priceChanges = sqliteTable(
@@ -38,6 +56,8 @@ export const priceChanges = sqliteTable(
   {
     id: text().primaryKey(),
     productId: text().notNull(),
+    scope: text().$type<Schemas['PriceScope']>().notNull(),
+    isRemoval: integer({ mode: 'boolean' }).notNull(),
     oldPrice: integer().notNull(),
     newPrice: integer().notNull(),
     memberId: text().notNull(),

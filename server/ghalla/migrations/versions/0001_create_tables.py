@@ -235,6 +235,39 @@ def upgrade() -> None:
         op.f("ix_suppliers_store_id_version"), "suppliers", ["store_id", "version"], unique=False
     )
     op.create_table(
+        "branch_prices",
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum(
+                "store", "branch", "branch_today", name="pricescope", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("price", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_branch_prices_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["product_id"], ["products.id"], name=op.f("fk_branch_prices_product_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_branch_prices_store_id")
+        ),
+        sa.PrimaryKeyConstraint("branch_id", "product_id", "scope", name=op.f("pk_branch_prices")),
+    )
+    op.create_index(
+        op.f("ix_branch_prices_branch_id_version"),
+        "branch_prices",
+        ["branch_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "devices",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("branch_id", sa.Uuid(), nullable=False),
@@ -281,11 +314,24 @@ def upgrade() -> None:
         "price_changes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum(
+                "store", "branch", "branch_today", name="pricescope", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("branch_id", sa.Uuid(), nullable=True),
+        sa.Column("is_removal", sa.Boolean(), nullable=False),
         sa.Column("old_price", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("new_price", sa.Numeric(precision=10, scale=2), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
         sa.Column("changed_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_price_changes_branch_id")
+        ),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("fk_price_changes_member_id")
         ),
@@ -298,9 +344,15 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_price_changes")),
     )
     op.create_index(
-        op.f("ix_price_changes_product_id_changed_at"),
+        op.f("ix_price_changes_store_id_changed_at"),
         "price_changes",
-        ["product_id", "changed_at"],
+        ["store_id", "changed_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_price_changes_store_id_version"),
+        "price_changes",
+        ["store_id", "version"],
         unique=False,
     )
     op.create_table(
