@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Cart } from '@/features/sales/repositories/cartRepository';
-import { removeCartLine, updateCartLine } from '@/features/sales/services/cartEditing';
+import { removeCartLine, setLineQuantity } from '@/features/sales/services/cartEditing';
 import { computeCartTotals, computeLineTotal } from '@/features/sales/services/cartTotals';
 import { AppButton } from '@/shared/components/AppButton';
 import { AppText } from '@/shared/components/AppText';
@@ -31,7 +31,7 @@ export function CartBar({ cart }: { cart: Cart }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const [editedLine, setEditedLine] = useState<CartLine>();
   const removeLine = useAction(removeCartLine);
-  const saveLine = useAction((context, { id, quantity }: CartLine) => updateCartLine(context, id, { quantity }), {
+  const saveLine = useAction((context, { id, quantity }: CartLine) => setLineQuantity(context, id, { quantity }), {
     onSuccess: () => setEditedLine(undefined),
   });
 

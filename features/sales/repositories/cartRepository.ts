@@ -1,13 +1,24 @@
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull, isNull } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { carts } from '@/shared/database/schema/carts';
 import { upsertRow } from '@/shared/database/upsertRow';
+import type { Instant } from '@/shared/utils/dates';
 
 export type Cart = typeof carts.$inferSelect;
+export type HeldCart = Cart & { heldAt: Instant };
 
 export function findActiveCart(database: Database): Cart | undefined {
-  return database.select().from(carts).get();
+  return database.select().from(carts).where(isNull(carts.heldAt)).get();
+}
+
+/** Oldest first. */
+export function listHeldCarts(database: Database): HeldCart[] {
+  return database.select().from(carts).where(isNotNull(carts.heldAt)).orderBy(carts.heldAt).all() as HeldCart[];
+}
+
+export function countHeldCarts(database: Database): number {
+  return database.select({ id: carts.id }).from(carts).where(isNotNull(carts.heldAt)).all().length;
 }
 
 export function findCart(database: Database, cartId: string): Cart | undefined {

@@ -1,11 +1,10 @@
 import type { CartLine } from '@/shared/database/schema/carts';
-import { sumBy } from '@/shared/utils/decimal';
 import { RuleError } from '@/shared/utils/errors';
-import { MAX_AMOUNT, multiplyPrice } from '@/shared/utils/money';
+import { MAX_AMOUNT } from '@/shared/utils/money';
 import { QUANTITY_SCALE, type Thousandths } from '@/shared/utils/quantity';
 
 import type { Cart } from '../repositories/cartRepository';
-import { computeCartTotals, computeLineTotal } from './cartTotals';
+import { computeCartTotals, computeGrossTotal, computeLineTotal } from './cartTotals';
 
 const MAX_CART_LINES = 300;
 const MAX_WEIGHT: Thousandths = 999_999;
@@ -19,7 +18,7 @@ export function checkCart(cart: Cart): void {
     });
   }
   cart.lines.forEach(checkLine);
-  const grossTotal = sumBy(cart.lines, line => multiplyPrice(line.unitPrice, line.quantity));
+  const grossTotal = computeGrossTotal(cart.lines);
   if (grossTotal > MAX_AMOUNT)
     throw new RuleError('checkout.errors.totalTooLarge', `grossTotal=${grossTotal} exceeds ${MAX_AMOUNT}`);
   if (cart.discount < 0 || computeCartTotals(cart).total < 0) {

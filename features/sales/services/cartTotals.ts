@@ -1,6 +1,7 @@
 import { computeInvoiceTotals, type InvoiceTotals } from '@/features/invoicing/services/invoiceAmounts';
 import type { CartLine } from '@/shared/database/schema/carts';
-import { type Halalas, multiplyPrice } from '@/shared/utils/money';
+import { sumBy } from '@/shared/utils/decimal';
+import { type Halalas, HALALAS_PER_RIYAL, multiplyPrice } from '@/shared/utils/money';
 
 import type { Cart } from '../repositories/cartRepository';
 
@@ -13,4 +14,24 @@ export function computeCartTotals({ lines, discount }: Pick<Cart, 'lines' | 'dis
     lines.map(line => ({ total: computeLineTotal(line) })),
     discount
   );
+}
+
+/** The total before any discount. */
+export function computeGrossTotal(lines: readonly CartLine[]): Halalas {
+  return sumBy(lines, line => multiplyPrice(line.unitPrice, line.quantity));
+}
+
+/** The total after line discounts and before the cart discount. */
+export function sumLineTotals(lines: readonly CartLine[]): Halalas {
+  return sumBy(lines, computeLineTotal);
+}
+
+/** The discount that a member entered on a line or a cart. */
+export function getEnteredDiscount({ discount, roundingDiscount }: Cart | CartLine): Halalas {
+  return discount - roundingDiscount;
+}
+
+/** The discount that rounds `total` down to the riyal. A total under one riyal is not rounded to zero. */
+export function computeRoundDown(total: Halalas): Halalas {
+  return total < HALALAS_PER_RIYAL ? 0 : total % HALALAS_PER_RIYAL;
 }

@@ -2,7 +2,9 @@ CREATE TABLE `carts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`lines` text NOT NULL,
 	`discount` integer NOT NULL,
-	`approved_by` text
+	`rounding_discount` integer NOT NULL,
+	`approved_by` text,
+	`held_at` integer
 );
 --> statement-breakpoint
 CREATE TABLE `categories` (
