@@ -1,60 +1,74 @@
-import { eq, lte, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
-import type { Schemas } from '@/shared/api/types';
 import type { Database } from '@/shared/database/database';
-import { pendingMoves, stockLevels } from '@/shared/database/schema/inventory';
-import { decodeMoney } from '@/shared/utils/money';
-import { decodeQuantity, type Thousandths } from '@/shared/utils/quantity';
+import { products } from '@/shared/database/schema/catalog';
+import { stockLevels } from '@/shared/database/schema/inventory';
+import type { Thousandths } from '@/shared/utils/quantity';
 
 export type StockLevel = typeof stockLevels.$inferSelect;
 
-export interface LocalMove {
-  productId: string;
-  /** Negative when stock leaves the branch. */
-  quantity: Thousandths;
+export function createEmptyLevel(productId: string): StockLevel {
+  return {
+    productId,
+    quantity: 0,
+    averageCost: 0,
+    recentReceipts: [],
+    movedAt: null,
+    countedAt: null,
+    hasPendingMoves: false,
+    isAlerted: false,
+  };
 }
 
 export function getStockLevel(database: Database, productId: string): StockLevel {
   const level = database.select().from(stockLevels).where(eq(stockLevels.productId, productId)).get();
-  return level ?? { productId, quantity: 0, serverQuantity: 0, averageCost: 0 };
+  return level ?? createEmptyLevel(productId);
 }
 
-export function insertPendingMoves(database: Database, sequenceNumber: number, moves: LocalMove[]): void {
-  database
-    .insert(pendingMoves)
-    .values(moves.map(move => ({ ...move, sequenceNumber })))
-    .run();
-  database
-    .insert(stockLevels)
-    .values(moves)
-    .onConflictDoUpdate({ target: stockLevels.productId, set: { quantity: sql`quantity + excluded.quantity` } })
-    .run();
-}
-
-/** Deletes the moves that the server has processed, and returns their product ids. */
-export function deletePendingMoves(database: Database, lastSequenceNumber: number): string[] {
-  const moves = database
-    .delete(pendingMoves)
-    .where(lte(pendingMoves.sequenceNumber, lastSequenceNumber))
-    .returning({ productId: pendingMoves.productId })
+/** Returns the levels of `productIds`, or all levels, by product id. A product without moves has no entry. */
+export function getStockLevels(database: Database, productIds?: string[]): Map<string, StockLevel> {
+  const levels = database
+    .select()
+    .from(stockLevels)
+    .where(productIds && inArray(stockLevels.productId, productIds))
     .all();
-  return moves.map(move => move.productId);
+  return new Map(levels.map(level => [level.productId, level]));
 }
 
-export function saveServerLevel(database: Database, level: Schemas['StockLevelResponse']): void {
-  const values = { serverQuantity: decodeQuantity(level.quantity), averageCost: decodeMoney(level.average_cost) };
+export function listPendingProductIds(database: Database): string[] {
+  const levels = database
+    .select({ productId: stockLevels.productId })
+    .from(stockLevels)
+    .where(eq(stockLevels.hasPendingMoves, true))
+    .all();
+  return levels.map(level => level.productId);
+}
+
+/** Archived products have no entry. */
+export function getReorderLevels(database: Database, productIds: string[]): Map<string, Thousandths> {
+  const rows = database
+    .select({ id: products.id, reorderLevel: products.reorderLevel, isArchived: products.isArchived })
+    .from(products)
+    .where(inArray(products.id, productIds))
+    .all();
+  return new Map(rows.filter(row => !row.isArchived).map(row => [row.id, row.reorderLevel]));
+}
+
+export function upsertStockLevels(database: Database, levels: StockLevel[]): void {
   database
     .insert(stockLevels)
-    .values({ productId: level.product_id, quantity: values.serverQuantity, ...values })
-    .onConflictDoUpdate({ target: stockLevels.productId, set: values })
-    .run();
-}
-
-export function recomputeLevel(database: Database, productId: string): void {
-  const pendingSum = sql`(select coalesce(sum(quantity), 0) from ${pendingMoves} where product_id = ${productId})`;
-  database
-    .update(stockLevels)
-    .set({ quantity: sql`${stockLevels.serverQuantity} + ${pendingSum}` })
-    .where(eq(stockLevels.productId, productId))
+    .values(levels)
+    .onConflictDoUpdate({
+      target: stockLevels.productId,
+      set: {
+        quantity: sql`excluded.quantity`,
+        averageCost: sql`excluded.average_cost`,
+        recentReceipts: sql`excluded.recent_receipts`,
+        movedAt: sql`excluded.moved_at`,
+        countedAt: sql`excluded.counted_at`,
+        hasPendingMoves: sql`excluded.has_pending_moves`,
+        isAlerted: sql`excluded.is_alerted`,
+      },
+    })
     .run();
 }

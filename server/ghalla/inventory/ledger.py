@@ -1,19 +1,24 @@
 """The only code that writes stock moves and levels, so a level equals the sum of its moves."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import select
+from pydantic import TypeAdapter
+from sqlalchemy import ColumnElement, select
+from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
-from ghalla.inventory.models import MoveType, StockLevel, StockMove, WasteReason
+from ghalla.inventory.costing import Balance, Move, StockReceipt, apply_move
+from ghalla.inventory.models import MoveType, StockCountLine, StockLevel, StockMove, WasteReason
 from ghalla.money import ZERO, round_money
 from ghalla.stores.business_day import compute_business_date
 from ghalla.stores.models import Store
 from ghalla.stores.versioning import get_write_version
+
+RECEIPTS_ADAPTER = TypeAdapter(tuple[StockReceipt, ...])
 
 
 @dataclass(frozen=True)
@@ -23,6 +28,7 @@ class MoveSource:
     store: Store
     branch_id: UUID
     reference_id: UUID
+    """A reversal has the reference_id of the purchase that it reverses."""
     occurred_at: datetime
 
 
@@ -33,49 +39,135 @@ class NewMove:
     quantity: Decimal
     """Negative when stock leaves the branch."""
     reason: WasteReason | None = None
+    cost: Decimal | None = None
+    """The total for quantity, with its sign. None values the move at the average cost."""
 
 
 def post_moves(
     session: Session, source: MoveSource, moves: Sequence[NewMove]
 ) -> dict[UUID, StockLevel]:
-    """Append moves at the current average cost, and return the new levels by product id."""
-    levels = _load_levels(session, source, {move.product_id for move in moves})
-    business_date = compute_business_date(source.store, source.occurred_at)
-    for move in moves:
-        level = levels[move.product_id]
-        level.quantity += move.quantity
-        session.add(
-            StockMove(
+    """Append moves, and return the new levels by product id."""
+    ledger = Ledger(session, source, {move.product_id for move in moves})
+    ledger.post_moves(moves)
+    return ledger.levels
+
+
+class Ledger:
+    """The levels of product_ids in one branch, loaded once for all the moves of source."""
+
+    def __init__(self, session: Session, source: MoveSource, product_ids: set[UUID]) -> None:
+        self._session = session
+        self._source = source
+        statement = select(StockLevel).where(
+            StockLevel.branch_id == source.branch_id, StockLevel.product_id.in_(product_ids)
+        )
+        self.levels = {level.product_id: level for level in session.scalars(statement)}
+        for product_id in product_ids - self.levels.keys():
+            self.levels[product_id] = StockLevel(
                 store_id=source.store.id,
                 branch_id=source.branch_id,
-                product_id=move.product_id,
-                type=move.type,
-                quantity=move.quantity,
-                cost=round_money(move.quantity * level.average_cost),
-                reason=move.reason,
-                reference_id=source.reference_id,
-                occurred_at=source.occurred_at,
-                business_date=business_date,
-                posted_version=get_write_version(session),
+                product_id=product_id,
+                quantity=ZERO,
+                average_cost=ZERO,
+                recent_receipts=[],
             )
+            session.add(self.levels[product_id])
+
+    def post_moves(self, moves: Sequence[NewMove]) -> list[StockMove]:
+        """Return one row for each of moves, without the adjustments that they cause."""
+        source = self._source
+        next_counts = self._find_next_counts(list(self.levels), source.occurred_at)
+        rows = []
+        for move in moves:
+            unit_cost = self.levels[move.product_id].average_cost
+            if next_count := next_counts.get(move.product_id):
+                # The counted quantity already reflects the move, which was booked as variance.
+                self._add_variance(next_count, -move.quantity)
+                unit_cost = next_count.unit_cost
+            if move.cost is None:
+                rows.append(self._append_move(source, move, round_money(move.quantity * unit_cost)))
+            else:
+                rows.append(self._append_costed_move(move))
+        return rows
+
+    def post_variance(self, line: StockCountLine, variance: Decimal) -> None:
+        """Post a new count line. A later count of the product keeps its counted quantity."""
+        # Counts at the same instant are ordered by id, so that arrival order has no effect.
+        is_after_line = (StockCountLine.counted_at > line.counted_at) | (
+            StockCountLine.count_id > line.count_id
         )
-    return levels
+        next_counts = self._find_next_counts([line.product_id], line.counted_at, is_after_line)
+        self._add_variance(line, variance)
+        if not next_counts:
+            self.levels[line.product_id].counted_at = line.counted_at
+        elif variance:
+            self._add_variance(next_counts[line.product_id], -variance)
 
+    def _find_next_counts(
+        self, product_ids: list[UUID], instant: datetime, *conditions: ColumnElement[bool]
+    ) -> dict[UUID, StockCountLine]:
+        """Return each product's first count at or after instant."""
+        counted_ids = [
+            product_id
+            for product_id in product_ids
+            if (counted_at := self.levels[product_id].counted_at) and counted_at >= instant
+        ]
+        if not counted_ids:
+            return {}
+        lines = self._session.scalars(
+            select(StockCountLine)
+            .ext(distinct_on(StockCountLine.product_id))
+            .where(
+                StockCountLine.branch_id == self._source.branch_id,
+                StockCountLine.product_id.in_(counted_ids),
+                StockCountLine.counted_at >= instant,
+                *conditions,
+            )
+            .order_by(StockCountLine.product_id, StockCountLine.counted_at, StockCountLine.count_id)
+        )
+        return {line.product_id: line for line in lines}
 
-def _load_levels(
-    session: Session, source: MoveSource, product_ids: set[UUID]
-) -> dict[UUID, StockLevel]:
-    statement = select(StockLevel).where(
-        StockLevel.branch_id == source.branch_id, StockLevel.product_id.in_(product_ids)
-    )
-    levels = {level.product_id: level for level in session.scalars(statement)}
-    for product_id in product_ids - levels.keys():
-        levels[product_id] = StockLevel(
+    def _add_variance(self, line: StockCountLine, quantity: Decimal) -> None:
+        # The total is rounded, not each part, so that a variance of zero costs exactly zero.
+        line.variance += quantity
+        cost = round_money(line.variance * line.unit_cost) - line.variance_cost
+        line.variance_cost += cost
+        source = replace(self._source, reference_id=line.count_id, occurred_at=line.counted_at)
+        self._append_move(source, NewMove(line.product_id, MoveType.COUNT_ADJUST, quantity), cost)
+
+    def _append_costed_move(self, move: NewMove) -> StockMove:
+        source, level = self._source, self.levels[move.product_id]
+        receipts = RECEIPTS_ADAPTER.validate_python(level.recent_receipts)
+        valuation = apply_move(
+            Balance(level.quantity, level.average_cost, receipts),
+            Move(move.type, move.quantity, move.cost, source.reference_id),
+        )
+        level.average_cost = valuation.balance.average_cost
+        level.recent_receipts = RECEIPTS_ADAPTER.dump_python(
+            valuation.balance.recent_receipts, mode="json"
+        )
+        row = self._append_move(source, move, valuation.cost)
+        if valuation.cost_adjustment:
+            adjustment = NewMove(move.product_id, MoveType.COST_ADJUST, ZERO)
+            self._append_move(source, adjustment, valuation.cost_adjustment)
+        return row
+
+    def _append_move(self, source: MoveSource, move: NewMove, cost: Decimal) -> StockMove:
+        level = self.levels[move.product_id]
+        level.quantity += move.quantity
+        level.moved_at = max(level.moved_at or source.occurred_at, source.occurred_at)
+        row = StockMove(
             store_id=source.store.id,
             branch_id=source.branch_id,
-            product_id=product_id,
-            quantity=ZERO,
-            average_cost=ZERO,
+            product_id=move.product_id,
+            type=move.type,
+            quantity=move.quantity,
+            cost=cost,
+            reason=move.reason,
+            reference_id=source.reference_id,
+            occurred_at=source.occurred_at,
+            business_date=compute_business_date(source.store, source.occurred_at),
+            posted_version=get_write_version(self._session),
         )
-        session.add(levels[product_id])
-    return levels
+        self._session.add(row)
+        return row

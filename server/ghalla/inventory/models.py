@@ -1,11 +1,19 @@
 from datetime import date, datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import BigInteger, ForeignKey, Identity, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from ghalla.database import MoneyColumn, MoneySumColumn, QuantitySumColumn
+from ghalla.database import (
+    IdColumn,
+    MoneyColumn,
+    MoneySumColumn,
+    QuantityColumn,
+    QuantitySumColumn,
+)
 from ghalla.stores.models import StoreRow, Versioned
 
 
@@ -37,6 +45,12 @@ class StockLevel(Versioned, StoreRow):
     quantity: Mapped[QuantitySumColumn]
     average_cost: Mapped[MoneyColumn]
     """Per kg or per unit, without recoverable VAT."""
+    recent_receipts: Mapped[list[dict[str, Any]]] = mapped_column(JSONB, server_default="[]")
+    """The JSON form of ghalla.inventory.costing.Balance.recent_receipts."""
+    moved_at: Mapped[datetime | None]
+    """The latest instant of any move or count that quantity includes."""
+    counted_at: Mapped[datetime | None]
+    """The instant of the latest count. A later move needs no query for counts."""
 
 
 class StockMove(StoreRow):
@@ -44,7 +58,7 @@ class StockMove(StoreRow):
 
     __tablename__ = "stock_moves"
     __table_args__ = (
-        Index(None, "branch_id", "product_id", "occurred_at"),
+        Index(None, "branch_id", "product_id", "occurred_at", "id"),
         Index(None, "store_id", "posted_version"),
     )
 
@@ -63,3 +77,44 @@ class StockMove(StoreRow):
     business_date: Mapped[date]
     posted_version: Mapped[int] = mapped_column(BigInteger)
     """The store version of the transaction that inserted the row."""
+
+
+class StockCount(StoreRow):
+    __tablename__ = "stock_counts"
+    __table_args__ = (Index(None, "branch_id", "submitted_at"),)
+
+    id: Mapped[IdColumn]
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    category_id: Mapped[UUID | None]
+    """None for a full count."""
+    member_id: Mapped[UUID]
+    submitted_at: Mapped[datetime]
+
+    lines: Mapped[list["StockCountLine"]] = relationship(order_by="StockCountLine.counted_at")
+
+
+class StockCountLine(StoreRow):
+    __tablename__ = "stock_count_lines"
+    __table_args__ = (Index(None, "branch_id", "product_id", "counted_at"),)
+
+    count_id: Mapped[UUID] = mapped_column(ForeignKey("stock_counts.id"), primary_key=True)
+    product_id: Mapped[UUID] = mapped_column(primary_key=True)
+    branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    counted_at: Mapped[datetime]
+    counted_quantity: Mapped[QuantityColumn]
+    unit_cost: Mapped[MoneyColumn]
+    """The average cost when the count was posted."""
+    variance: Mapped[QuantitySumColumn]
+    """The sum of the line's count_adjust moves, so it changes when an earlier move arrives."""
+    variance_cost: Mapped[MoneySumColumn]
+
+
+class Transfer(StoreRow):
+    """The two ends of a transfer. Its lines are the moves that refer to it."""
+
+    __tablename__ = "transfers"
+
+    id: Mapped[IdColumn]
+    source_branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    destination_branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
+    member_id: Mapped[UUID]

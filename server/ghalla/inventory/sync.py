@@ -6,11 +6,19 @@ from sqlalchemy import select
 
 from ghalla.devices.models import Device
 from ghalla.devices.records import ChangeQueries, RecordHandler
+from ghalla.inventory.counts import post_count
 from ghalla.inventory.models import StockLevel
-from ghalla.inventory.schemas import StockLevelResponse
+from ghalla.inventory.schemas import CountRecord, StockLevelResponse, TransferRecord, WasteRecord
+from ghalla.inventory.transfers import post_transfer
+from ghalla.inventory.waste import post_waste
 from ghalla.schemas import Schema
+from ghalla.stores.permissions import Permission
 
-RECORD_HANDLERS: list[RecordHandler[Any]] = []
+RECORD_HANDLERS: list[RecordHandler[Any]] = [
+    RecordHandler(CountRecord, Permission.MANAGE_STOCK, post_count),
+    RecordHandler(TransferRecord, Permission.MANAGE_STOCK, post_transfer),
+    RecordHandler(WasteRecord, Permission.MANAGE_STOCK, post_waste),
+]
 
 
 class InventoryChanges(Schema):

@@ -60,21 +60,57 @@ CREATE TABLE `products` (
 --> statement-breakpoint
 CREATE INDEX `products_barcode` ON `products` (`barcode`);--> statement-breakpoint
 CREATE INDEX `products_plu` ON `products` (`plu`);--> statement-breakpoint
-CREATE TABLE `pending_moves` (
+CREATE TABLE `count_draft_lines` (
+	`product_id` text PRIMARY KEY NOT NULL,
+	`counted_quantity` integer NOT NULL,
+	`expected_quantity` integer NOT NULL,
+	`counted_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `count_drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`category_id` text,
+	`started_at` integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `local_moves` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`sequence_number` integer NOT NULL,
 	`product_id` text NOT NULL,
-	`quantity` integer NOT NULL
+	`type` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`cost` integer,
+	`counted_quantity` integer,
+	`reason` text,
+	`reference_id` text,
+	`occurred_at` integer NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `pending_moves_product` ON `pending_moves` (`product_id`);--> statement-breakpoint
+CREATE INDEX `local_moves_product` ON `local_moves` (`product_id`,`sequence_number`);--> statement-breakpoint
+CREATE INDEX `local_moves_occurred_at` ON `local_moves` (`occurred_at`);--> statement-breakpoint
+CREATE TABLE `server_levels` (
+	`product_id` text PRIMARY KEY NOT NULL,
+	`quantity` integer NOT NULL,
+	`average_cost` integer DEFAULT 0 NOT NULL,
+	`recent_receipts` text DEFAULT '[]' NOT NULL,
+	`moved_at` integer,
+	`counted_at` integer,
+	`epoch` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `server_levels_epoch` ON `server_levels` (`epoch`);--> statement-breakpoint
 CREATE TABLE `stock_levels` (
 	`product_id` text PRIMARY KEY NOT NULL,
 	`quantity` integer NOT NULL,
-	`server_quantity` integer DEFAULT 0 NOT NULL,
-	`average_cost` integer DEFAULT 0 NOT NULL
+	`average_cost` integer DEFAULT 0 NOT NULL,
+	`recent_receipts` text DEFAULT '[]' NOT NULL,
+	`moved_at` integer,
+	`counted_at` integer,
+	`has_pending_moves` integer DEFAULT false NOT NULL,
+	`is_alerted` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `stock_levels_pending` ON `stock_levels` (`has_pending_moves`);--> statement-breakpoint
 CREATE TABLE `documents` (
 	`signing_index` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

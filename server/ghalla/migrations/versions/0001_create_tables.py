@@ -427,11 +427,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "stock_counts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("category_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_stock_counts_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_stock_counts_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_counts")),
+    )
+    op.create_index(
+        op.f("ix_stock_counts_branch_id_submitted_at"),
+        "stock_counts",
+        ["branch_id", "submitted_at"],
+        unique=False,
+    )
+    op.create_table(
         "stock_levels",
         sa.Column("branch_id", sa.Uuid(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
         sa.Column("average_cost", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column(
+            "recent_receipts",
+            postgresql.JSONB(astext_type=sa.Text()),
+            server_default="[]",
+            nullable=False,
+        ),
+        sa.Column("moved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -490,9 +518,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_stock_moves")),
     )
     op.create_index(
-        op.f("ix_stock_moves_branch_id_product_id_occurred_at"),
+        op.f("ix_stock_moves_branch_id_product_id_occurred_at_id"),
         "stock_moves",
-        ["branch_id", "product_id", "occurred_at"],
+        ["branch_id", "product_id", "occurred_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -500,6 +528,24 @@ def upgrade() -> None:
         "stock_moves",
         ["store_id", "posted_version"],
         unique=False,
+    )
+    op.create_table(
+        "transfers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("source_branch_id", sa.Uuid(), nullable=False),
+        sa.Column("destination_branch_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["destination_branch_id"],
+            ["branches.id"],
+            name=op.f("fk_transfers_destination_branch_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_branch_id"], ["branches.id"], name=op.f("fk_transfers_source_branch_id")
+        ),
+        sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_transfers_store_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transfers")),
     )
     op.create_table(
         "csids",
@@ -705,6 +751,34 @@ def upgrade() -> None:
         op.f("ix_shifts_store_id_business_date"),
         "shifts",
         ["store_id", "business_date"],
+        unique=False,
+    )
+    op.create_table(
+        "stock_count_lines",
+        sa.Column("count_id", sa.Uuid(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("counted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("counted_quantity", sa.Numeric(precision=10, scale=3), nullable=False),
+        sa.Column("unit_cost", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("variance", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("variance_cost", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["branch_id"], ["branches.id"], name=op.f("fk_stock_count_lines_branch_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["count_id"], ["stock_counts.id"], name=op.f("fk_stock_count_lines_count_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_stock_count_lines_store_id")
+        ),
+        sa.PrimaryKeyConstraint("count_id", "product_id", name=op.f("pk_stock_count_lines")),
+    )
+    op.create_index(
+        op.f("ix_stock_count_lines_branch_id_product_id_counted_at"),
+        "stock_count_lines",
+        ["branch_id", "product_id", "counted_at"],
         unique=False,
     )
     op.create_table(

@@ -1,0 +1,13 @@
+import { stockLevels } from '@/shared/database/schema/inventory';
+import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
+
+import { getStockLevel, getStockLevels, type StockLevel } from '../repositories/stockRepository';
+
+/** By product id. A product without moves has no entry. */
+export function useStockLevels(): Map<string, StockLevel> {
+  return useLiveQuery([stockLevels], getStockLevels);
+}
+
+export function useStockLevel(productId: string): StockLevel {
+  return useLiveQuery([stockLevels], getStockLevel, productId);
+}
