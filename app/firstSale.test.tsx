@@ -2,6 +2,7 @@ import { render, screen } from '@testing-library/react-native';
 
 import { createNodeServices } from '@/dev/standIns/createNodeServices';
 import { SAMPLE_SETUP } from '@/dev/standIns/sampleStore';
+import { choosePin } from '@/tests/helpers/pins';
 import { fillField, pressControl, pressKeys } from '@/tests/helpers/screens';
 import { fetchSignInCode, generateEmailAddress, getServerConnection } from '@/tests/helpers/server';
 
@@ -31,6 +32,7 @@ async function setUpStoreAndDevice() {
   await fillField('Postal code', branch.postal_code);
   await pressControl('Create store');
   await pressControl('Register this device');
+  await choosePin();
   await fillField('Portal OTP', '123456');
   await pressControl('Connect device');
   await pressControl('Go to checkout');

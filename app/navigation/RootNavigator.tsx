@@ -1,39 +1,49 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import { Portal } from 'react-native-paper';
 
-import { useIsRegistered } from '@/features/auth/hooks/useDevice';
+import { ApprovalProvider } from '@/features/auth/components/ApprovalProvider';
+import { type EntryStep, useEntryStep } from '@/features/auth/hooks/useEntryStep';
 import { MemberProvider, useActiveLogin, useMemberById } from '@/features/auth/hooks/useMember';
+import { ChoosePinScreen } from '@/features/auth/screens/ChoosePinScreen';
+import { LockScreen } from '@/features/auth/screens/LockScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { JoinStoreScreen } from '@/features/stores/screens/JoinStoreScreen';
+import { RetiredDeviceScreen } from '@/features/stores/screens/RetiredDeviceScreen';
 import { useSyncScheduler } from '@/features/sync/hooks/useSyncScheduler';
+import { runSyncCycle } from '@/features/sync/services/syncCycle';
 
 import { MainNavigator } from './MainNavigator';
 
 const EntryStack = createNativeStackNavigator();
 
+const ENTRY_SCREENS: Record<EntryStep, ComponentType> = {
+  SignIn: SignInScreen,
+  JoinStore: JoinStoreScreen,
+  Lock: LockScreen,
+  RetiredDevice: () => <RetiredDeviceScreen syncRecords={runSyncCycle} />,
+  ChoosePin: ChoosePinScreen,
+};
+
 export function RootNavigator(): ReactNode {
-  const login = useActiveLogin();
-  const isRegistered = useIsRegistered();
-  const member = useMemberById(login?.memberId);
+  const entryStep = useEntryStep();
+  const member = useMemberById(useActiveLogin()?.memberId);
   useSyncScheduler();
 
-  if (isRegistered && member) {
+  if (entryStep) {
     return (
-      <MemberProvider key={member.id} value={member}>
-        <Portal.Host>
-          <MainNavigator />
-        </Portal.Host>
-      </MemberProvider>
+      <EntryStack.Navigator screenOptions={{ headerShown: false }}>
+        <EntryStack.Screen name={entryStep} component={ENTRY_SCREENS[entryStep]} />
+      </EntryStack.Navigator>
     );
   }
   return (
-    <EntryStack.Navigator screenOptions={{ headerShown: false }}>
-      {login ? (
-        <EntryStack.Screen name="JoinStore" component={JoinStoreScreen} />
-      ) : (
-        <EntryStack.Screen name="SignIn" component={SignInScreen} />
-      )}
-    </EntryStack.Navigator>
+    <MemberProvider key={member?.id} value={member}>
+      <ApprovalProvider>
+        <Portal.Host>
+          <MainNavigator />
+        </Portal.Host>
+      </ApprovalProvider>
+    </MemberProvider>
   );
 }

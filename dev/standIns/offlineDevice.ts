@@ -8,7 +8,7 @@ import type { PlatformServices } from '@/shared/platform/PlatformServices';
 import type { Role } from '@/shared/session/roles';
 
 import { createNodeServices } from './createNodeServices';
-import { SAMPLE_SETUP } from './sampleStore';
+import { SAMPLE_SETUP, TEST_PIN } from './sampleStore';
 import { installThrowawayCertificate } from './throwawayCertificate';
 
 export const OPENING_CASH = 100_00;
@@ -37,7 +37,7 @@ export async function createOfflineDevice({
   return { ...context, actor };
 }
 
-/** Adds a member, and a login whose user id equals the member id. */
+/** Adds a member with TEST_PIN, and a login whose user id equals the member id. */
 export async function addOfflineMember(
   { database, platform, session }: ServiceContext,
   role: Role,
@@ -52,6 +52,7 @@ export async function addOfflineMember(
     sessionToken: 'offline',
     refreshToken: 'offline',
   });
+  session.savePin(id, TEST_PIN);
   return { actorId: id };
 }
 

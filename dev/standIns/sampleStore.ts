@@ -17,3 +17,6 @@ export const SAMPLE_SETUP = {
     postal_code: '12611',
   },
 } satisfies Schemas['StoreSetupRequest'];
+
+/** The PIN of every member that a test helper adds. */
+export const TEST_PIN = '2580';

@@ -15,9 +15,10 @@ export function useLanguage(): Language {
 
 export function useChangeLanguage(): Action<LanguagePreference> {
   const { i18n } = useTranslation();
-  return useAction(async ({ platform }, preference: LanguagePreference) => {
+  return useAction(async ({ platform, session }, preference: LanguagePreference) => {
     const language = resolveLanguage(platform, preference);
     await saveLanguagePreference(platform, preference);
+    if (language !== i18n.language) await session.allowUnlockedReload();
     await applyLayoutDirection(platform, language);
     await i18n.changeLanguage(language);
   });

@@ -3,8 +3,12 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type ApiClient, createApiClient, readData, type SendRequest } from '../api/client';
 import { ApiError, hasErrorCode } from '../api/errors';
 import type { PlatformServices } from '../platform/PlatformServices';
+import { MINUTE_MS } from '../utils/dates';
+import { deleteStoredPin, hasStoredPin, storePin } from './pins';
 
 const STORAGE_KEY = 'session';
+const RELOAD_TIME_KEY = 'unlockedReloadAt';
+const RELOAD_TIMEOUT_MS = MINUTE_MS;
 
 /** The tokens of one user who has signed in on this install. */
 export interface Login {
@@ -16,9 +20,15 @@ export interface Login {
   refreshToken: string;
 }
 
-export interface SessionState {
+interface PersistedState {
   logins: Login[];
   activeUserId: string | null;
+}
+
+export interface SessionState extends PersistedState {
+  /** The app starts locked. Locking keeps the tokens, so sync continues. */
+  isLocked: boolean;
+  userIdsWithPin: string[];
 }
 
 /** The users who have signed in on this install, and the API clients that act as them. */
@@ -35,7 +45,12 @@ export class Session {
 
   static async load(platform: PlatformServices): Promise<Session> {
     const json = await platform.keyValueStorage.getItem(STORAGE_KEY);
-    return new Session(platform, json ? (JSON.parse(json) as SessionState) : { logins: [], activeUserId: null });
+    const state: PersistedState = json ? (JSON.parse(json) as PersistedState) : { logins: [], activeUserId: null };
+    return new Session(platform, {
+      ...state,
+      isLocked: !(await consumeUnlockedReload(platform)),
+      userIdsWithPin: state.logins.map(login => login.userId).filter(userId => hasStoredPin(platform, userId)),
+    });
   }
 
   findLogin(userId = this.store.getState().activeUserId): Login | undefined {
@@ -46,16 +61,40 @@ export class Session {
     return this.updateState({ logins: [...this.listOtherLogins(login.userId), login] });
   }
 
-  removeLogin(userId: string): Promise<void> {
+  /** Deletes the user's tokens and PIN. */
+  async removeLogin(userId: string): Promise<void> {
     const { activeUserId } = this.store.getState();
-    return this.updateState({
+    const change = {
       logins: this.listOtherLogins(userId),
       activeUserId: activeUserId === userId ? null : activeUserId,
-    });
+    };
+    await Promise.all([this.updateState(change), this.deletePin(userId)]);
   }
 
-  setActiveUser(activeUserId: string | null): Promise<void> {
-    return this.updateState({ activeUserId });
+  /** Unlocks the app for a user who has just entered a sign-in code or their PIN. */
+  setActiveUser(activeUserId: string): Promise<void> {
+    return this.updateState({ activeUserId, isLocked: false });
+  }
+
+  lockApp(): Promise<void> {
+    this.store.setState({ isLocked: true });
+    return this.platform.keyValueStorage.removeItem(RELOAD_TIME_KEY);
+  }
+
+  /** Lets the next start skip the lock screen, if it comes within RELOAD_TIMEOUT_MS. */
+  async allowUnlockedReload(): Promise<void> {
+    const { keyValueStorage, clock } = this.platform;
+    if (!this.store.getState().isLocked) await keyValueStorage.setItem(RELOAD_TIME_KEY, String(clock.getTime()));
+  }
+
+  savePin(userId: string, pin: string): void {
+    storePin(this.platform, userId, pin);
+    this.store.setState(state => ({ userIdsWithPin: [...new Set([...state.userIdsWithPin, userId])] }));
+  }
+
+  deletePin(userId: string): Promise<void> {
+    this.store.setState(state => ({ userIdsWithPin: state.userIdsWithPin.filter(id => id !== userId) }));
+    return deleteStoredPin(this.platform, userId);
   }
 
   /** Returns a client that acts as `userId`, or as whoever is active at the time of each request. */
@@ -114,8 +153,16 @@ export class Session {
 
   private updateState(change: Partial<SessionState>): Promise<void> {
     this.store.setState(change);
-    return this.platform.keyValueStorage.setItem(STORAGE_KEY, JSON.stringify(this.store.getState()));
+    const { logins, activeUserId } = this.store.getState();
+    return this.platform.keyValueStorage.setItem(STORAGE_KEY, JSON.stringify({ logins, activeUserId }));
   }
+}
+
+async function consumeUnlockedReload({ keyValueStorage, clock }: PlatformServices): Promise<boolean> {
+  const reloadTime = await keyValueStorage.getItem(RELOAD_TIME_KEY);
+  if (reloadTime === null) return false;
+  await keyValueStorage.removeItem(RELOAD_TIME_KEY);
+  return Math.abs(clock.getTime() - Number(reloadTime)) < RELOAD_TIMEOUT_MS;
 }
 
 export function addBearerToken(request: Request, { sessionToken }: Pick<Login, 'sessionToken'>): Request {

@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api/types';
 import type { Database } from '@/shared/database/database';
-import { devices } from '@/shared/database/schema/stores';
+import { devices, stores } from '@/shared/database/schema/stores';
 import { upsertRow } from '@/shared/database/upsertRow';
 import type { PlatformServices } from '@/shared/platform/PlatformServices';
 import { decodeOptionalInstant } from '@/shared/utils/dates';
@@ -14,6 +14,11 @@ export function findDevice(database: Database): Device | undefined {
 
 export function getDevice(database: Database): Device {
   return requireValue(findDevice(database), 'the device registration');
+}
+
+/** Returns the id of the store that this install is registered in. */
+export function findStoreId(database: Database): string | undefined {
+  return database.select({ id: stores.id }).from(stores).get()?.id;
 }
 
 export function saveDevice(database: Database, device: Schemas['DeviceResponse']): void {

@@ -11,6 +11,10 @@ export function findMember(database: Database, memberId: string | null | undefin
   return memberId ? database.select().from(members).where(eq(members.id, memberId)).get() : undefined;
 }
 
+export function listMembers(database: Database): Member[] {
+  return database.select().from(members).orderBy(members.name).all();
+}
+
 export function saveMember(database: Database, { branch_ids, ...member }: Schemas['MemberResponse']): void {
   upsertRow(database, members, { ...member, branchIds: branch_ids });
 }

@@ -3,20 +3,33 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { AppButton } from '@/shared/components/AppButton';
 import { AppText } from '@/shared/components/AppText';
 import { LanguageToggle } from '@/shared/components/LanguageToggle';
+import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
-import { useAction } from '@/shared/hooks/useAction';
+import { useServices } from '@/shared/context/useServices';
 import { sizes, spacing } from '@/shared/theme/tokens';
 
 import { CodeSignInForm } from '../components/CodeSignInForm';
-import { signIn } from '../services/signIn';
+import { useSignIn } from '../hooks/useSignIn';
+import { isDeviceSecretLost } from '../services/deviceRecovery';
+import { PendingSignInScreen } from './PendingSignInScreen';
 
 const logo = require('@/assets/logo.png') as number;
 
-export function SignInScreen(): ReactNode {
+interface SignInScreenProps {
+  /** The contact of a member who has forgotten their PIN. */
+  initialContact?: string;
+  /** Returns to the lock screen. */
+  onBack?: () => void;
+}
+
+export function SignInScreen({ initialContact, onBack }: SignInScreenProps): ReactNode {
   const { t } = useTranslation();
-  const verifyCode = useAction(signIn, { hasInlineError: true });
+  const needsRecovery = isDeviceSecretLost(useServices());
+  const { verifyCode, pendingSignIn, cancelSignIn } = useSignIn();
+  if (pendingSignIn) return <PendingSignInScreen {...pendingSignIn} onCancel={cancelSignIn} />;
   return (
     <Screen background="surface" actions={<LanguageToggle />}>
       <View style={styles.brand}>
@@ -28,7 +41,10 @@ export function SignInScreen(): ReactNode {
           {t('auth.tagline')}
         </AppText>
       </View>
-      <CodeSignInForm verifyCode={verifyCode} />
+      {needsRecovery && <Notice tone="warning" text={t('auth.recovery.notice')} />}
+      {initialContact ? <Notice tone="info" text={t('auth.pin.resetHint')} /> : null}
+      <CodeSignInForm verifyCode={verifyCode} initialContact={initialContact} />
+      {onBack && <AppButton variant="text" label={t('auth.lock.backToPin')} onPress={onBack} />}
     </Screen>
   );
 }

@@ -15,16 +15,3 @@ export async function createStore({ api }: ServiceContext, body: Schemas['StoreS
     if (!hasErrorCode(error, 'already_a_member')) throw error;
   }
 }
-
-export async function answerInvitation(
-  { api }: ServiceContext,
-  invitationId: string,
-  isAccepted: boolean
-): Promise<void> {
-  await readData(
-    api.POST('/invitations/{invitation_id}/answer', {
-      params: { path: { invitation_id: invitationId } },
-      body: { is_accepted: isAccepted },
-    })
-  );
-}

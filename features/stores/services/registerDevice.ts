@@ -15,7 +15,10 @@ export async function registerDevice(context: ServiceContext, body: Schemas['Reg
   const membership = requireValue((await fetchAccount(context)).membership, 'the membership');
   const { device, secret } = await readData(api.POST('/devices', { body }));
   saveDeviceSecret(platform, device.id, secret);
-  await session.saveLogin({ ...requireValue(session.findLogin(), 'the active login'), memberId: membership.member.id });
+  const login = requireValue(session.findLogin(), 'the active login');
+  await session.saveLogin({ ...login, memberId: membership.member.id });
+  // A restart during setup locks the session before its user has a PIN.
+  await session.setActiveUser(login.userId);
   runTransaction(database, () => {
     saveStore(database, membership.store);
     membership.branches.forEach(branch => saveBranch(database, branch));

@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ghalla.clock import get_current_time
 from ghalla.database import Base, IdColumn
-from ghalla.stores.models import Branch, Store, StoreRow
+from ghalla.stores.models import Branch, Role, Store, StoreRow
 
 
 class EgsStatus(StrEnum):
@@ -51,6 +51,10 @@ class Device(StoreRow):
 
     store: Mapped[Store] = relationship()
     branch: Mapped[Branch] = relationship()
+
+    def admits_role(self, role: Role) -> bool:
+        """An owner may still upload the unsynced records of a retired device."""
+        return self.retired_at is None or role is Role.OWNER
 
 
 class Enrollment(Base):

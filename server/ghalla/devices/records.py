@@ -2,7 +2,6 @@
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
@@ -15,7 +14,7 @@ from ghalla.errors import ForbiddenError, NotFoundError
 from ghalla.schemas import Instant, Schema
 from ghalla.stores.access import RowT
 from ghalla.stores.audit import AuditAction, AuditEntry
-from ghalla.stores.models import Member, MemberStatus, Versioned
+from ghalla.stores.models import Member, MemberStatus, RoleAssignment, Versioned
 from ghalla.stores.permissions import Permission, has_permission
 from ghalla.stores.versioning import get_write_version
 
@@ -110,12 +109,17 @@ class RecordContext:
         member = self.enrolled_members.get(member_id)
         if member is None:
             return False
-        is_current = member.status is MemberStatus.ACTIVE and member.has_branch(
-            self.device.branch_id
-        )
-        if is_current and has_permission(member.role, permission):
+        if member.status is MemberStatus.ACTIVE and self._grants_permission(member, permission):
             return True
-        return _had_former_permission(member, permission, self.record.occurred_at)
+        return any(
+            self._grants_permission(former_role, permission)
+            for former_role in member.former_roles
+            if self.record.occurred_at < former_role.ended_at
+        )
+
+    def _grants_permission(self, assignment: RoleAssignment, permission: Permission) -> bool:
+        has_branch = assignment.has_branch(self.device.branch_id)
+        return has_branch and has_permission(assignment.role, permission)
 
 
 @dataclass(frozen=True)
@@ -126,10 +130,3 @@ class RecordHandler(Generic[RecordT]):
     get_invoice_number: Callable[[RecordT], str] | None = None
     """Set for a record that carries a signed document. Such a record is already a tax invoice,
     so a failed permission check flags it under this number instead of refusing it."""
-
-
-def _had_former_permission(member: Member, permission: Permission, instant: datetime) -> bool:
-    return any(
-        instant < former.ended_at and has_permission(former.role, permission)
-        for former in member.former_roles
-    )

@@ -12,7 +12,7 @@ from ghalla.devices.schemas import BindingRequest, RegistrationRequest, Registra
 from ghalla.errors import ConflictError, ForbiddenError
 from ghalla.stores.access import Caller
 from ghalla.stores.audit import AuditAction, AuditEntry
-from ghalla.stores.models import Branch, Role
+from ghalla.stores.models import Branch
 from ghalla.stores.versioning import lock_store
 
 # No vowels, which could spell a word, and no characters that are confused in print.
@@ -42,13 +42,12 @@ def register_device(caller: Caller, request: RegistrationRequest) -> Registratio
 
 def bind_login(caller: Caller, request: BindingRequest) -> Device:
     device = caller.session.scalar(caller.select_rows(Device).filter_by(id=request.device_id))
-    if device is None or not hmac.compare_digest(device.secret_hash, hash_token(request.secret)):
+    if device is None or not _is_secret_accepted(device, request.secret):
         raise ForbiddenError(
             "device_not_permitted",
             f"device_id={request.device_id} is outside the member's branches or secret is wrong",
         )
-    # An owner may still upload the unsynced records of a retired device.
-    if device.retired_at and caller.member.role is not Role.OWNER:
+    if not device.admits_role(caller.member.role):
         raise ForbiddenError("device_retired", f"device_id={device.id} is retired")
     _enroll_caller(caller, device)
     return device
@@ -65,6 +64,12 @@ def audit_device_action(caller: Caller, device: Device, action: AuditAction) -> 
             subject=device.label,
         )
     )
+
+
+def _is_secret_accepted(device: Device, secret: str | None) -> bool:
+    if secret is None:
+        return device.retired_at is not None
+    return hmac.compare_digest(device.secret_hash, hash_token(secret))
 
 
 def _enroll_caller(caller: Caller, device: Device) -> None:

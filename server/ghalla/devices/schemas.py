@@ -29,4 +29,9 @@ class RegistrationResponse(Schema):
 
 class BindingRequest(Schema):
     device_id: UUID
-    secret: Token
+    secret: Token | None
+    """An owner needs none for a retired device, whose secure storage may have been lost."""
+
+
+class DeviceUpdate(Schema):
+    label: Name

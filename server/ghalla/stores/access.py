@@ -15,6 +15,7 @@ from ghalla.database import DatabaseSession
 from ghalla.errors import ForbiddenError, NotFoundError
 from ghalla.stores.models import Branch, Member, MemberStatus, Role, StoreRow
 from ghalla.stores.permissions import Permission, has_permission
+from ghalla.stores.versioning import lock_store
 
 RowT = TypeVar("RowT", bound=StoreRow)
 
@@ -53,14 +54,24 @@ def find_active_member(session: Session, user_id: UUID) -> Member | None:
 
 def require_permission(permission: Permission) -> Callable[..., Caller]:
     def authorize_caller(session: DatabaseSession, login: CurrentLogin) -> Caller:
-        member = find_active_member(session, login.user_id)
-        if member is None:
-            raise ForbiddenError("not_a_member", "the user is not an active member of a store")
-        if not has_permission(member.role, permission):
-            raise ForbiddenError("forbidden", f"role={member.role} lacks permission={permission}")
-        return Caller(session, login, member)
+        return Caller(session, login, _get_permitted_member(session, login.user_id, permission))
 
     return authorize_caller
+
+
+def lock_store_as_owner(caller: Caller) -> None:
+    """Lock the store and check the role again, which the lock's previous holder may have ended."""
+    lock_store(caller.session, caller.store_id)
+    _get_permitted_member(caller.session, caller.member.user_id, Permission.MANAGE_STORE)
+
+
+def _get_permitted_member(session: Session, user_id: UUID, permission: Permission) -> Member:
+    member = find_active_member(session, user_id)
+    if member is None:
+        raise ForbiddenError("not_a_member", "the user is not an active member of a store")
+    if not has_permission(member.role, permission):
+        raise ForbiddenError("forbidden", f"role={member.role} lacks permission={permission}")
+    return member
 
 
 AnyMember = Annotated[Caller, Depends(require_permission(Permission.SELL))]

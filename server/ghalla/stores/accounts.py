@@ -22,6 +22,7 @@ def describe_account(session: Session, login: Login) -> AccountResponse:
         invitations=[
             Invitation(
                 id=invited.id,
+                store_id=invited.store_id,
                 role=invited.role,
                 store_name_ar=invited.store.legal_name_ar,
                 store_name_en=invited.store.legal_name_en,

@@ -94,7 +94,16 @@ class Branch(Versioned, StoreRow):
     is_active: Mapped[bool] = mapped_column(default=True)
 
 
-class Member(Versioned, StoreRow):
+class RoleAssignment:
+    role: Mapped[Role]
+    branch_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
+    """Ignored for an owner, who has every branch."""
+
+    def has_branch(self, branch_id: UUID) -> bool:
+        return self.role is Role.OWNER or branch_id in self.branch_ids
+
+
+class Member(RoleAssignment, Versioned, StoreRow):
     __tablename__ = "members"
     __table_args__ = (
         UniqueConstraint("user_id", "store_id"),
@@ -106,25 +115,22 @@ class Member(Versioned, StoreRow):
     id: Mapped[IdColumn]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     name: Mapped[str]
-    role: Mapped[Role]
-    branch_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
-    """Ignored for an owner, who has every branch."""
     status: Mapped[MemberStatus]
 
     user: Mapped[User] = relationship()
     store: Mapped[Store] = relationship()
     former_roles: Mapped[list["FormerRole"]] = relationship()
 
-    def has_branch(self, branch_id: UUID) -> bool:
-        return self.role is Role.OWNER or branch_id in self.branch_ids
+    @property
+    def contact(self) -> str:
+        return self.user.contact
 
 
-class FormerRole(Base):
+class FormerRole(RoleAssignment, Base):
     """A role that a member held until ended_at. It authorizes records made offline before then."""
 
     __tablename__ = "former_roles"
 
     id: Mapped[IdColumn]
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"), index=True)
-    role: Mapped[Role]
     ended_at: Mapped[datetime]

@@ -1,4 +1,4 @@
-import { SAMPLE_SETUP } from '@/dev/standIns/sampleStore';
+import { SAMPLE_SETUP, TEST_PIN } from '@/dev/standIns/sampleStore';
 import { fetchSignInCode, generateEmailAddress } from '@/tests/helpers/server';
 
 import type { AppPage } from '../support/AppPage';
@@ -42,8 +42,22 @@ export async function createStore(app: AppPage): Promise<void> {
   await app.pressControl(t('stores.setup.submit'));
 }
 
+export async function choosePin(app: AppPage): Promise<void> {
+  await app.getByText(app.t('auth.pin.choose')).waitFor();
+  await app.pressKeys(TEST_PIN);
+  await app.getByText(app.t('auth.pin.repeat')).waitFor();
+  await app.pressKeys(TEST_PIN);
+}
+
+/** Answers the lock screen, which follows every restart, or the approval dialog. */
+export async function enterPin(app: AppPage): Promise<void> {
+  await app.getByText(app.t('auth.pin.enter')).waitFor();
+  await app.pressKeys(TEST_PIN);
+}
+
 export async function registerDevice(app: AppPage): Promise<void> {
   await app.pressControl(app.t('stores.device.submit'));
+  await choosePin(app);
 }
 
 export async function onboardDevice(app: AppPage): Promise<void> {

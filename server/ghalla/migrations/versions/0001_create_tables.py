@@ -69,9 +69,11 @@ def upgrade() -> None:
                 "member_invited",
                 "member_changed",
                 "store_changed",
+                "branch_added",
                 "branch_changed",
                 "device_registered",
                 "device_onboarded",
+                "device_renamed",
                 "device_retired",
                 "invoice_resubmitted",
                 "clock_warning",
@@ -95,7 +97,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(
-        op.f("ix_audit_entries_store_id_id"), "audit_entries", ["store_id", "id"], unique=False
+        op.f("ix_audit_entries_actor_id_occurred_at_id"),
+        "audit_entries",
+        ["actor_id", "occurred_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_branch_id_occurred_at_id"),
+        "audit_entries",
+        ["branch_id", "occurred_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_store_id_action_occurred_at_id"),
+        "audit_entries",
+        ["store_id", "action", "occurred_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_entries_store_id_occurred_at_id"),
+        "audit_entries",
+        ["store_id", "occurred_at", "id"],
+        unique=False,
     )
     op.create_table(
         "branches",
@@ -151,12 +174,6 @@ def upgrade() -> None:
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column(
-            "role",
-            sa.Enum("owner", "manager", "cashier", name="role", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("branch_ids", sa.ARRAY(sa.Uuid()), nullable=False),
-        sa.Column(
             "status",
             sa.Enum(
                 "invited",
@@ -169,6 +186,12 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column(
+            "role",
+            sa.Enum("owner", "manager", "cashier", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("branch_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_members_store_id")),
@@ -298,12 +321,13 @@ def upgrade() -> None:
         "former_roles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "role",
             sa.Enum("owner", "manager", "cashier", name="role", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("branch_ids", sa.ARRAY(sa.Uuid()), nullable=False),
         sa.ForeignKeyConstraint(
             ["member_id"], ["members.id"], name=op.f("fk_former_roles_member_id")
         ),

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SignOutAction } from '@/features/auth/components/SignOutAction';
+import { AppButton } from '@/shared/components/AppButton';
+import { useConfirm } from '@/shared/components/ConfirmProvider';
+import { EmptyState } from '@/shared/components/EmptyState';
+import { Notice } from '@/shared/components/Notice';
+import { Screen } from '@/shared/components/Screen';
+import { countUnsyncedRecords, listPendingRecords } from '@/shared/database/outbox';
+import { outbox } from '@/shared/database/schema/sync';
+import { useAction } from '@/shared/hooks/useAction';
+import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
+
+import { resetInstall, type SyncRecords } from '../services/resetInstall';
+
+export function RetiredDeviceScreen({ syncRecords }: { syncRecords: SyncRecords }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const action = useAction(async context => {
+    const isConfirmed = await confirm({
+      title: t('stores.retired.confirmTitle'),
+      message: t('stores.retired.confirmMessage'),
+      confirmLabel: t('stores.retired.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await resetInstall(context, syncRecords);
+  });
+  const footer = <AppButton label={t('stores.retired.reset')} isLoading={action.isPending} onPress={action.run} />;
+  return (
+    <Screen title={t('common.appName')} actions={<SignOutAction />} footer={footer}>
+      <EmptyState
+        tone="warning"
+        icon="cellphone-off"
+        title={t('stores.retired.title')}
+        message={t('stores.retired.message')}
+      >
+        <UploadStatus />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+function UploadStatus(): ReactNode {
+  const { t } = useTranslation();
+  const recordCount = useLiveQuery([outbox], countUnsyncedRecords);
+  const isUploading = useLiveQuery([outbox], listPendingRecords, 1).length > 0;
+  if (recordCount === 0) return <Notice tone="success" text={t('stores.retired.uploaded')} />;
+  return (
+    <Notice
+      tone="warning"
+      icon="cloud-upload-outline"
+      text={t(isUploading ? 'stores.retired.uploading' : 'stores.retired.refused', { recordCount })}
+    />
+  );
+}

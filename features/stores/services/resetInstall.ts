@@ -1,0 +1,27 @@
+import { getDevice } from '@/features/auth/repositories/deviceRepository';
+import type { ServiceContext } from '@/shared/context/ServiceContext';
+import { deleteAllRows } from '@/shared/database/deleteAllRows';
+import { listPendingRecords, requeueRecords } from '@/shared/database/outbox';
+import { RuleError } from '@/shared/utils/errors';
+
+/** Pushes and pulls. It is a parameter because the sync feature depends on this one. */
+export type SyncRecords = (context: ServiceContext) => Promise<unknown>;
+
+/**
+ * Turns a retired device into an unregistered install, once the server holds every record. A record that the server
+ * refuses is stored there too. Only the active owner stays signed in.
+ */
+export async function resetInstall(context: ServiceContext, syncRecords: SyncRecords): Promise<void> {
+  const { database, session } = context;
+  const device = getDevice(database);
+  if (device.retiredAt === null) throw new Error(`deviceId=${device.id} is not retired`);
+  requeueRecords(database, 'failed');
+  await syncRecords(context);
+  const { logins, activeUserId } = session.store.getState();
+  if (activeUserId === null || listPendingRecords(database, 1).length > 0) {
+    throw new RuleError('stores.retired.uploadIncomplete', `deviceId=${device.id} did not complete its last sync`);
+  }
+  deleteAllRows(database);
+  const otherLogins = logins.filter(login => login.userId !== activeUserId);
+  await Promise.all(otherLogins.map(login => session.removeLogin(login.userId)));
+}
