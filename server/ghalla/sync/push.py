@@ -23,6 +23,7 @@ from ghalla.errors import (
     InvalidInputError,
     describe_validation_error,
 )
+from ghalla.reports.rollups import update_rollups
 from ghalla.stores.models import Member
 from ghalla.stores.versioning import lock_store
 from ghalla.sync.models import ProcessedRecord
@@ -40,7 +41,9 @@ def push_records(session: Session, device: Device, request: PushRequest) -> Push
         select(Member).join(Enrollment).where(Enrollment.device_id == device.id)
     )
     batch = Batch(session, device, {member.id: member for member in enrolled_members})
-    return PushResponse(results=[batch.process_record(record) for record in request.records])
+    results = [batch.process_record(record) for record in request.records]
+    update_rollups(session, device.store_id)
+    return PushResponse(results=results)
 
 
 @dataclass(frozen=True)

@@ -10,12 +10,66 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "product_rollups",
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "granularity",
+            sa.Enum("day", "month", name="granularity", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("net_sales", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("revenue", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("cost_of_goods", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("waste_cost", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("count_variance", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "branch_id", "granularity", "start_date", "product_id", name=op.f("pk_product_rollups")
+        ),
+    )
+    op.create_table(
         "rate_limit_windows",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("ends_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("request_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_windows")),
     )
+    op.create_table(
+        "sales_rollups",
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("hour_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("shift_id", sa.Uuid(), nullable=False),
+        sa.Column("issue_date", sa.Date(), nullable=False),
+        sa.Column("net_sales", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("cash", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("card", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("invoice_count", sa.Integer(), nullable=False),
+        sa.Column("discounts", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("return_count", sa.Integer(), nullable=False),
+        sa.Column("returns", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("void_count", sa.Integer(), nullable=False),
+        sa.Column("voids", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("invoice_vat", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("credit_note_vat", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "branch_id",
+            "business_date",
+            "hour_start",
+            "shift_id",
+            "issue_date",
+            name=op.f("pk_sales_rollups"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_sales_rollups_branch_id_issue_date"),
+        "sales_rollups",
+        ["branch_id", "issue_date"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_sales_rollups_shift_id"), "sales_rollups", ["shift_id"], unique=False)
     op.create_table(
         "sign_in_codes",
         sa.Column("contact", sa.Text(), nullable=False),
@@ -52,6 +106,24 @@ def upgrade() -> None:
         sa.Column("contact", sa.Text(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_users")),
         sa.UniqueConstraint("contact", name=op.f("uq_users_contact")),
+    )
+    op.create_table(
+        "waste_rollups",
+        sa.Column("branch_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("product_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "spoiled", "damaged", "expired", name="wastereason", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("quantity", sa.Numeric(precision=16, scale=3), nullable=False),
+        sa.Column("cost", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.PrimaryKeyConstraint(
+            "branch_id", "business_date", "product_id", "reason", name=op.f("pk_waste_rollups")
+        ),
     )
     op.create_table(
         "audit_entries",

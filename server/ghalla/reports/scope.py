@@ -1,0 +1,84 @@
+"""The branches and dates that a report covers."""
+
+from dataclasses import dataclass
+from datetime import date, datetime, timedelta
+from typing import Any, TypedDict
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import InstrumentedAttribute, Session
+
+from ghalla.clock import get_current_time
+from ghalla.devices.models import Device
+from ghalla.reports.periods import ONE_DAY, get_saudi_midnight
+from ghalla.reports.schemas import BranchFilter, ReportFilter, StaleDevice
+from ghalla.stores.access import Caller
+from ghalla.stores.models import Branch, Store
+
+STALE_DEVICE_THRESHOLD = timedelta(minutes=30)
+
+
+class PeriodHeader(TypedDict):
+    generated_at: datetime
+    stale_devices: list[StaleDevice]
+    start_date: date
+    end_date: date
+
+
+@dataclass(frozen=True)
+class ReportScope:
+    session: Session
+    store: Store
+    branch_ids: list[UUID]
+    start_date: date
+    end_date: date
+
+    def match_rows(
+        self, branch_column: InstrumentedAttribute[UUID], date_column: InstrumentedAttribute[Any]
+    ) -> ColumnElement[bool]:
+        is_in_period = date_column.between(self.start_date, self.end_date)
+        return branch_column.in_(self.branch_ids) & is_in_period
+
+    def build_header(self) -> PeriodHeader:
+        day_start_offset = timedelta(hours=self.store.business_day_start_hour)
+        ends_at = get_saudi_midnight(self.end_date + ONE_DAY) + day_start_offset
+        devices = list_stale_devices(self.session, self.branch_ids)
+        return PeriodHeader(
+            generated_at=get_current_time(),
+            stale_devices=[device for device in devices if device.last_synced_at < ends_at],
+            start_date=self.start_date,
+            end_date=self.end_date,
+        )
+
+
+def resolve_scope(caller: Caller, report_filter: ReportFilter) -> ReportScope:
+    return ReportScope(
+        caller.session,
+        caller.member.store,
+        resolve_branch_ids(caller, report_filter),
+        report_filter.start_date,
+        report_filter.end_date,
+    )
+
+
+def resolve_branch_ids(caller: Caller, branch_filter: BranchFilter) -> list[UUID]:
+    """Every report query filters on these ids, which is what confines it to the caller."""
+    if branch_filter.branch_id is not None:
+        return [caller.get_row(Branch, branch_filter.branch_id).id]
+    return list(caller.session.scalars(caller.select_rows(Branch).with_only_columns(Branch.id)))
+
+
+def list_stale_devices(session: Session, branch_ids: list[UUID]) -> list[StaleDevice]:
+    last_synced_at = func.coalesce(Device.last_synced_at, Device.created_at).label("last_synced_at")
+    rows = session.execute(
+        select(Device.id, Device.label, Branch.name.label("branch_name"), last_synced_at)
+        .join(Device.branch)
+        .where(
+            Device.branch_id.in_(branch_ids),
+            Device.store_id == Branch.store_id,
+            Device.retired_at.is_(None),
+            last_synced_at < get_current_time() - STALE_DEVICE_THRESHOLD,
+        )
+        .order_by(last_synced_at)
+    )
+    return [StaleDevice.model_validate(row) for row in rows]
