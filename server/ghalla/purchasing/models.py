@@ -1,10 +1,11 @@
 from datetime import date, datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import ForeignKey, Index
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from ghalla.clock import get_current_time
 from ghalla.database import Base, IdColumn, MoneyColumn, MoneySumColumn, QuantityColumn
 from ghalla.stores.models import StoreRow, Versioned
 
@@ -33,7 +34,7 @@ class Supplier(Versioned, StoreRow):
     phone: Mapped[str | None]
     notes: Mapped[str | None]
     has_purchases: Mapped[bool] = mapped_column(default=False)
-    """Whether any branch ever received a purchase from it. Devices need this offline."""
+    """Whether a purchase or draft of any branch names it. Devices need this offline."""
     is_deleted: Mapped[bool] = mapped_column(default=False)
     updated_at: Mapped[datetime]
 
@@ -42,6 +43,8 @@ class Purchase(Versioned, StoreRow):
     __tablename__ = "purchases"
     __table_args__ = (
         Index(None, "branch_id", "version"),
+        Index(None, "branch_id", "status"),
+        Index(None, "branch_id", "updated_at"),
         Index(None, "branch_id", "received_at"),
         Index(None, "store_id", "received_at"),
         Index(None, "store_id", "reversed_at"),
@@ -61,6 +64,9 @@ class Purchase(Versioned, StoreRow):
     """The sum of the line costs. The supplier is paid net_total plus input_vat."""
     input_vat: Mapped[MoneySumColumn]
     updated_at: Mapped[datetime]
+    """The last change of the details or the status. Each line has its own timestamp."""
+    original_received_at: Mapped[datetime | None]
+    """Set on the correction of a reversed purchase, which is received as of that instant."""
     received_at: Mapped[datetime | None]
     """Decides the VAT period. A reversed purchase keeps it."""
     business_date: Mapped[date | None]
@@ -75,14 +81,17 @@ class PurchaseLine(Base):
     __tablename__ = "purchase_lines"
 
     purchase_id: Mapped[UUID] = mapped_column(ForeignKey("purchases.id"), primary_key=True)
-    line_index: Mapped[int] = mapped_column(primary_key=True)
+    id: Mapped[UUID] = mapped_column(primary_key=True, default=uuid4)
+    line_index: Mapped[int]
     product_id: Mapped[UUID]
     quantity: Mapped[QuantityColumn]
     """In kg or units. For cartons, the net content of all of them."""
     carton_count: Mapped[int | None]
-    price: Mapped[MoneyColumn]
-    """As the supplier quoted it: per carton if carton_count is set, else per kg or unit."""
+    price: Mapped[MoneyColumn | None]
+    """Per carton if carton_count is set, else per kg or unit. Only a draft's line can lack it."""
     cost: Mapped[MoneySumColumn]
     """For the whole quantity, without recoverable VAT."""
     previous_average_cost: Mapped[MoneyColumn | None]
-    """The product's average cost before the purchase was received."""
+    previous_selling_price: Mapped[MoneyColumn | None]
+    """With previous_average_cost, gives the product's margin before the purchase was received."""
+    updated_at: Mapped[datetime] = mapped_column(default=get_current_time)

@@ -1,21 +1,49 @@
 """The purchasing records that devices push and the rows that they pull."""
 
+from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import select
 
+from ghalla.clock import get_current_time
 from ghalla.devices.models import Device
 from ghalla.devices.records import ChangeQueries, RecordHandler
-from ghalla.purchasing.models import Supplier
-from ghalla.purchasing.schemas import SupplierResponse
+from ghalla.purchasing import drafts, receiving, suppliers
+from ghalla.purchasing.models import Purchase, PurchaseStatus, Supplier
+from ghalla.purchasing.schemas import (
+    PurchaseDeletionRecord,
+    PurchaseEditRecord,
+    PurchaseReceiptRecord,
+    PurchaseResponse,
+    PurchaseReversalRecord,
+    SupplierRecord,
+    SupplierResponse,
+)
 from ghalla.schemas import Schema
+from ghalla.stores.permissions import Permission
 
-RECORD_HANDLERS: list[RecordHandler[Any]] = []
+DEVICE_RETENTION = timedelta(days=90)
+
+RECORD_HANDLERS: list[RecordHandler[Any]] = [
+    RecordHandler(SupplierRecord, Permission.MANAGE_STOCK, suppliers.save_supplier),
+    RecordHandler(PurchaseEditRecord, Permission.MANAGE_STOCK, drafts.edit_draft),
+    RecordHandler(PurchaseDeletionRecord, Permission.MANAGE_STOCK, drafts.delete_draft),
+    RecordHandler(PurchaseReceiptRecord, Permission.MANAGE_STOCK, receiving.receive_purchase),
+    RecordHandler(PurchaseReversalRecord, Permission.MANAGE_STOCK, receiving.reverse_purchase),
+]
 
 
 class PurchasingChanges(Schema):
     suppliers: list[SupplierResponse]
+    purchases: list[PurchaseResponse]
 
 
 def select_changes(device: Device) -> ChangeQueries:
-    return {"suppliers": select(Supplier).filter_by(store_id=device.store_id)}
+    is_recent = Purchase.updated_at >= get_current_time() - DEVICE_RETENTION
+    is_draft = Purchase.status == PurchaseStatus.DRAFT
+    return {
+        "suppliers": select(Supplier).filter_by(store_id=device.store_id),
+        "purchases": select(Purchase)
+        .filter_by(branch_id=device.branch_id)
+        .where(is_recent | is_draft),
+    }
