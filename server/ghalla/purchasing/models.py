@@ -76,6 +76,10 @@ class Purchase(Versioned, StoreRow):
         order_by="PurchaseLine.line_index", cascade="all, delete-orphan", lazy="selectin"
     )
 
+    @property
+    def last_edited_at(self) -> datetime:
+        return max([self.updated_at, *(line.updated_at for line in self.lines)])
+
 
 class PurchaseLine(Base):
     __tablename__ = "purchase_lines"

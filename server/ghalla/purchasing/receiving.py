@@ -6,9 +6,10 @@ from ghalla.devices.records import RecordContext
 from ghalla.inventory.ledger import MoveSource, NewMove, post_moves
 from ghalla.inventory.models import MoveType
 from ghalla.purchasing import purchases
-from ghalla.purchasing.drafts import edit_remainder
+from ghalla.purchasing.drafts import edit_lines
 from ghalla.purchasing.models import Purchase, PurchaseStatus, Supplier
 from ghalla.purchasing.schemas import (
+    PurchaseEditData,
     PurchaseLineData,
     PurchaseReceiptRecord,
     PurchaseReversalRecord,
@@ -63,7 +64,15 @@ def _apply_receipt(
         NewMove(line.product_id, MoveType.PURCHASE, line.quantity, cost=line.cost) for line in lines
     ]
     _post_purchase_moves(context, purchase, received_at, moves)
-    edit_remainder(context, purchase, draft_lines)
+    # Saved again, the draft's lines that the device had not pulled move to the remainder draft.
+    edit = PurchaseEditData.model_construct(
+        id=purchase.id,
+        edited_at=context.record.occurred_at,
+        details=None,
+        saved_lines=draft_lines,
+        removed_line_ids=[],
+    )
+    edit_lines(context, purchase, edit)
     return received_at
 
 

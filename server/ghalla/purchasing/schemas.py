@@ -17,6 +17,7 @@ class SupplierData(Schema):
     phone: ShortText | None
     notes: LongText | None
     is_deleted: bool
+    updated_at: Instant
 
 
 class SupplierResponse(SupplierData):
@@ -61,6 +62,8 @@ class PurchaseEditData(Schema):
     """A change to a draft. The first one creates the draft."""
 
     id: UUID
+    edited_at: Instant
+    """Later than every edit that the device has seen, even if its clock stepped back."""
     details: PurchaseDetails | None
     """Null if unchanged."""
     saved_lines: PurchaseLines
@@ -69,6 +72,7 @@ class PurchaseEditData(Schema):
 
 class PurchaseDeletionData(Schema):
     id: UUID
+    edited_at: Instant
 
 
 class ReceivedPurchaseData(PurchaseDetails):
@@ -80,7 +84,7 @@ class ReceivedPurchaseData(PurchaseDetails):
 class PurchaseResponse(PurchaseDetails):
     id: UUID
     status: PurchaseStatus
-    updated_at: datetime
+    last_edited_at: datetime
     received_at: datetime | None
     reversed_at: datetime | None
     lines: list[PurchaseLineData]

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import exists, select
 
+from ghalla.clock import get_current_time
 from ghalla.devices.records import RecordContext
 from ghalla.purchasing.models import Purchase, PurchaseStatus, Supplier
 from ghalla.purchasing.schemas import SupplierRecord
@@ -13,15 +14,12 @@ def save_supplier(context: RecordContext, record: SupplierRecord) -> None:
     data = record.payload
     existing = context.find_row(Supplier, data.id)
     if existing and (
-        existing.updated_at > record.occurred_at or (data.is_deleted and existing.has_purchases)
+        existing.updated_at > data.updated_at or (data.is_deleted and existing.has_purchases)
     ):
         context.mark_superseded(existing)
         return
-    context.session.merge(
-        Supplier(
-            store_id=context.device.store_id, updated_at=record.occurred_at, **data.model_dump()
-        )
-    )
+    data.updated_at = min(data.updated_at, get_current_time())
+    context.session.merge(Supplier(store_id=context.device.store_id, **data.model_dump()))
     update_has_purchases(context, data.id)
 
 

@@ -10,6 +10,11 @@ def build_supplier(**overrides):
     return supplier | {"is_deleted": False} | overrides
 
 
+def build_supplier_record(device, supplier, **overrides):
+    updated_at = get_current_time().isoformat()
+    return device.build_record("supplier", supplier | {"updated_at": updated_at} | overrides)
+
+
 def build_line(product, quantity="10.000", price="2.00", carton_count=None):
     return {
         "id": str(uuid4()),
@@ -30,11 +35,17 @@ def build_details(**overrides):
 def build_edit_record(device, purchase_id, lines=(), removed_lines=(), details=None):
     payload = {
         "id": purchase_id,
+        "edited_at": get_current_time().isoformat(),
         "details": details,
         "saved_lines": lines,
         "removed_line_ids": [line["id"] for line in removed_lines],
     }
     return device.build_record("purchase_edit", payload)
+
+
+def build_deletion_record(device, purchase_id):
+    payload = {"id": purchase_id, "edited_at": get_current_time().isoformat()}
+    return device.build_record("purchase_deletion", payload)
 
 
 def build_receipt_record(device, lines, occurred_at=None, **overrides):

@@ -1,4 +1,5 @@
 from tests.purchasing.records import (
+    build_deletion_record,
     build_details,
     build_edit_record,
     build_line,
@@ -57,20 +58,20 @@ def test_removed_line_is_deleted(device, product, purchase_id):
 def test_late_edit_restores_a_deleted_draft(device, other_device, product, purchase_id):
     line = build_line(product)
     edit = build_edit_record(other_device, purchase_id, [line])
-    device.apply_records(device.build_record("purchase_deletion", {"id": purchase_id}))
+    device.apply_records(build_deletion_record(device, purchase_id))
     other_device.apply_records(edit)
     assert pull_lines_by_status(device) == {"draft": [line]}
 
 
 def test_deletion_loses_to_a_later_edit(device, product, purchase_id):
-    deletion = device.build_record("purchase_deletion", {"id": purchase_id})
+    deletion = build_deletion_record(device, purchase_id)
     edit = build_edit_record(device, purchase_id, [build_line(product)])
     assert push_for_statuses(device, edit, deletion) == [200, 409]
 
 
 def test_received_purchase_cannot_be_deleted(device, product):
     purchase = receive_lines(device, build_line(product))
-    deletion = device.build_record("purchase_deletion", {"id": purchase["id"]})
+    deletion = build_deletion_record(device, purchase["id"])
     assert push_for_statuses(device, deletion) == [409]
 
 

@@ -138,12 +138,49 @@ CREATE TABLE `signing_chains` (
 	`last_invoice_serial` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `purchase_lines` (
+	`purchase_id` text NOT NULL,
+	`line_index` integer NOT NULL,
+	`id` text NOT NULL,
+	`product_id` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`carton_count` integer,
+	`price` integer,
+	`previous_average_cost` integer,
+	`previous_selling_price` integer,
+	PRIMARY KEY(`purchase_id`, `line_index`),
+	FOREIGN KEY (`purchase_id`) REFERENCES `purchases`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `purchase_lines_product` ON `purchase_lines` (`product_id`);--> statement-breakpoint
+CREATE TABLE `purchases` (
+	`id` text PRIMARY KEY NOT NULL,
+	`supplier_id` text,
+	`status` text NOT NULL,
+	`invoice_number` text NOT NULL,
+	`vat_mode` text NOT NULL,
+	`original_received_at` integer,
+	`last_edited_at` integer NOT NULL,
+	`received_at` integer,
+	`reversed_at` integer
+);
+--> statement-breakpoint
+CREATE INDEX `purchases_received_at` ON `purchases` (`received_at`);--> statement-breakpoint
+CREATE INDEX `purchases_supplier` ON `purchases` (`supplier_id`);--> statement-breakpoint
+CREATE TABLE `sales_rates` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`daily_quantities` text NOT NULL,
+	`fetched_at` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `suppliers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
 	`phone` text NOT NULL,
 	`notes` text NOT NULL,
-	`is_deleted` integer NOT NULL
+	`is_deleted` integer NOT NULL,
+	`has_purchases` integer DEFAULT false NOT NULL,
+	`updated_at` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `payments` (
