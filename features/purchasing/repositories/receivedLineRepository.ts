@@ -1,5 +1,5 @@
 /** Queries on the lines of received purchases. Drafts and reversed purchases are excluded. */
-import { and, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { purchaseLines, purchases } from '@/shared/database/schema/purchasing';
@@ -36,5 +36,6 @@ function listLinePerProduct(database: Database, receivedAt: SQL<Instant>, condit
     .innerJoin(purchases, eq(purchases.id, purchaseLines.purchaseId))
     .where(and(eq(purchases.status, 'received'), condition))
     .groupBy(purchaseLines.productId)
+    .orderBy(desc(receivedAt), purchaseLines.lineIndex)
     .all();
 }

@@ -9,7 +9,8 @@ import { QUANTITY_SCALE, type Thousandths } from '@/shared/utils/quantity';
 import type { Purchase } from '../repositories/purchaseRepository';
 import { listLastLines } from '../repositories/receivedLineRepository';
 import { findSalesRates } from '../repositories/salesRateRepository';
-import { createDraft, MAX_LINE_COUNT } from './drafts';
+import { listSuppliers } from '../repositories/supplierRepository';
+import { createDraft, type LineInput, MAX_LINE_COUNT } from './drafts';
 import { estimateCartonContent, MAX_CARTON_COUNT } from './lineEntry';
 import type { LineValues } from './purchaseAmounts';
 
@@ -34,21 +35,21 @@ export function buildBuyingList(database: Database, dayCount: number): BuyingLis
   });
 }
 
-/** Returns one draft, or several if `items` exceed the line limit. Prices are entered at the market. */
-export function createBuyingListDrafts(
-  context: ServiceContext,
-  actor: Actor,
-  { items, supplierId }: { items: BuyingListItem[]; supplierId: string | null }
-): Purchase[] {
-  const lines = items.map(({ product, quantity, cartonCount }) => ({
-    productId: product.id,
-    quantity,
-    cartonCount,
-    price: null,
-  }));
+/** Creates a draft for each supplier of `items`, or several past the line limit. Prices are entered at the market. */
+export function createBuyingListDrafts(context: ServiceContext, actor: Actor, items: BuyingListItem[]): Purchase[] {
+  const activeSupplierIds = listSuppliers(context.database).map(supplier => supplier.id);
+  const linesBySupplierId = new Map<string | null, LineInput[]>();
+  for (const { product, quantity, cartonCount } of items) {
+    const supplierId = activeSupplierIds.find(id => id === product.supplierId) ?? null;
+    const lines = linesBySupplierId.get(supplierId) ?? [];
+    lines.push({ productId: product.id, quantity, cartonCount, price: null });
+    linesBySupplierId.set(supplierId, lines);
+  }
   return runTransaction(context.database, () =>
-    splitIntoChunks(lines, MAX_LINE_COUNT).map(savedLines =>
-      createDraft(context, actor, { details: { supplierId }, savedLines })
+    [...linesBySupplierId].flatMap(([supplierId, lines]) =>
+      splitIntoChunks(lines, MAX_LINE_COUNT).map(savedLines =>
+        createDraft(context, actor, { details: { supplierId }, savedLines })
+      )
     )
   );
 }

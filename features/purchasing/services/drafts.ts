@@ -59,6 +59,11 @@ export function deleteDraft(context: ServiceContext, actor: Actor, purchaseId: s
   });
 }
 
+export function deleteDraftIfEmpty(context: ServiceContext, actor: Actor, purchaseId: string): void {
+  const purchase = findPurchase(context.database, purchaseId);
+  if (purchase?.lines.length === 0 && !purchase.invoiceNumber) deleteDraft(context, actor, purchaseId);
+}
+
 /** Copies a reversed purchase to a draft that keeps its date, so that later counts and its VAT period stay right. */
 export function createCorrectionDraft(context: ServiceContext, actor: Actor, purchaseId: string): Purchase {
   const { supplierId, invoiceNumber, vatMode, receivedAt, lines } = getPurchase(context.database, purchaseId);

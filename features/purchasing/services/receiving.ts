@@ -62,6 +62,14 @@ export function reversePurchase(context: ServiceContext, actor: Actor, purchaseI
   });
 }
 
+/** Returns `draft` without the lines that were moved. */
+function moveIncompleteLines(context: ServiceContext, actor: Actor, draft: Purchase): Purchase {
+  const savedLines = draft.lines.filter(line => !isLineComplete(line));
+  if (savedLines.length === 0) return draft;
+  createDraft(context, actor, { details: { supplierId: draft.supplierId, vatMode: draft.vatMode }, savedLines });
+  return editDraft(context, actor, draft.id, { removedLineIds: savedLines.map(line => line.id) });
+}
+
 function buildReceiptMoves(purchase: Purchase): (LocalMove & { cost: Halalas })[] {
   const occurredAt = requireValue(purchase.receivedAt, `receivedAt of purchase ${purchase.id}`);
   return computePurchaseAmounts(purchase).costedLines.map(({ productId, quantity, cost }) => ({

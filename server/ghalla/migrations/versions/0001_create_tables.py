@@ -478,6 +478,7 @@ def upgrade() -> None:
         sa.Column("net_total", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("input_vat", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("original_received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("received_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("business_date", sa.Date(), nullable=True),
         sa.Column("reversed_at", sa.DateTime(timezone=True), nullable=True),
@@ -493,6 +494,15 @@ def upgrade() -> None:
         op.f("ix_purchases_branch_id_received_at"),
         "purchases",
         ["branch_id", "received_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_purchases_branch_id_status"), "purchases", ["branch_id", "status"], unique=False
+    )
+    op.create_index(
+        op.f("ix_purchases_branch_id_updated_at"),
+        "purchases",
+        ["branch_id", "updated_at"],
         unique=False,
     )
     op.create_index(
@@ -714,17 +724,20 @@ def upgrade() -> None:
     op.create_table(
         "purchase_lines",
         sa.Column("purchase_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("line_index", sa.Integer(), nullable=False),
         sa.Column("product_id", sa.Uuid(), nullable=False),
         sa.Column("quantity", sa.Numeric(precision=10, scale=3), nullable=False),
         sa.Column("carton_count", sa.Integer(), nullable=True),
-        sa.Column("price", sa.Numeric(precision=10, scale=2), nullable=False),
+        sa.Column("price", sa.Numeric(precision=10, scale=2), nullable=True),
         sa.Column("cost", sa.Numeric(precision=20, scale=2), nullable=False),
         sa.Column("previous_average_cost", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("previous_selling_price", sa.Numeric(precision=10, scale=2), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["purchase_id"], ["purchases.id"], name=op.f("fk_purchase_lines_purchase_id")
         ),
-        sa.PrimaryKeyConstraint("purchase_id", "line_index", name=op.f("pk_purchase_lines")),
+        sa.PrimaryKeyConstraint("purchase_id", "id", name=op.f("pk_purchase_lines")),
     )
     op.create_table(
         "record_flags",

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProductImage } from '@/features/catalog/components/ProductImage';
+import { Icon } from '@/shared/components/Icon';
+import { ListRow } from '@/shared/components/ListRow';
+import { Touchable } from '@/shared/components/Touchable';
+import { useLanguage } from '@/shared/hooks/useLanguage';
+import { getPrimaryName } from '@/shared/locales/names';
+import { formatQuantity } from '@/shared/utils/quantity';
+
+import type { BuyingListItem } from '../services/buyingList';
+import { describeOrder } from './lineTexts';
+
+interface BuyingListRowProps {
+  item: BuyingListItem;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+export function BuyingListRow({ item, isChecked, onPress }: BuyingListRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { product } = item;
+  const name = getPrimaryName(product, useLanguage());
+  const order = describeOrder(t, item, product.sellMode);
+  const description = t('purchasing.buyingList.figures', {
+    daily: formatQuantity(item.dailyQuantity, product.sellMode),
+    stock: formatQuantity(item.stockQuantity, product.sellMode),
+  });
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={`${name}, ${order}, ${description}`}
+      onPress={onPress}
+    >
+      <ListRow
+        leading={<ProductImage product={product} />}
+        title={name}
+        description={description}
+        value={order}
+        valueColor={isChecked ? 'text' : 'textSecondary'}
+        trailing={
+          <Icon
+            name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={isChecked ? 'primary' : 'outlineStrong'}
+          />
+        }
+      />
+    </Touchable>
+  );
+}
