@@ -1,7 +1,8 @@
+import { products } from '@/shared/database/schema/catalog';
 import { stockLevels } from '@/shared/database/schema/inventory';
 import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
 
-import { getStockLevel, getStockLevels, type StockLevel } from '../repositories/stockRepository';
+import { countLowStockProducts, getStockLevel, getStockLevels, type StockLevel } from '../repositories/stockRepository';
 
 /** By product id. A product without moves has no entry. */
 export function useStockLevels(): Map<string, StockLevel> {
@@ -10,4 +11,8 @@ export function useStockLevels(): Map<string, StockLevel> {
 
 export function useStockLevel(productId: string): StockLevel {
   return useLiveQuery([stockLevels], getStockLevel, productId);
+}
+
+export function useLowStockCount(): number {
+  return useLiveQuery([stockLevels, products], countLowStockProducts);
 }

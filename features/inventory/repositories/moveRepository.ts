@@ -1,9 +1,13 @@
-import { and, desc, eq, gt, inArray, lt, lte, notExists, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNull, lt, lte, ne, or } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { localMoves } from '@/shared/database/schema/inventory';
 import { outbox } from '@/shared/database/schema/sync';
 import type { Instant } from '@/shared/utils/dates';
+
+const RECENT_MOVE_LIMIT = 200;
+const IS_RECORD_OF_MOVE = eq(outbox.sequenceNumber, localMoves.sequenceNumber);
+const IS_NOT_FAILED = or(isNull(outbox.status), ne(outbox.status, 'failed'));
 
 export type NewMove = typeof localMoves.$inferInsert;
 export type StoredMove = typeof localMoves.$inferSelect;
@@ -14,28 +18,27 @@ export function insertMoves(database: Database, moves: NewMove[]): void {
 
 /** Lists the moves of the records after `sequenceNumber`, oldest first. */
 export function listMovesAfter(database: Database, productIds: string[], sequenceNumber: number): StoredMove[] {
-  return database
-    .select()
+  const rows = database
+    .select({ move: localMoves })
     .from(localMoves)
-    .where(
-      and(
-        inArray(localMoves.productId, productIds),
-        gt(localMoves.sequenceNumber, sequenceNumber),
-        excludeFailedRecords(database)
-      )
-    )
+    .leftJoin(outbox, IS_RECORD_OF_MOVE)
+    .where(and(inArray(localMoves.productId, productIds), gt(localMoves.sequenceNumber, sequenceNumber), IS_NOT_FAILED))
     .orderBy(localMoves.occurredAt, localMoves.id)
     .all();
+  return rows.map(row => row.move);
 }
 
-export function listRecentMoves(database: Database, productId: string, limit: number): StoredMove[] {
-  return database
-    .select()
+/** Newest first. */
+export function listRecentMoves(database: Database, productId: string): (StoredMove & { isPending: boolean })[] {
+  const rows = database
+    .select({ move: localMoves, status: outbox.status })
     .from(localMoves)
-    .where(and(eq(localMoves.productId, productId), excludeFailedRecords(database)))
+    .leftJoin(outbox, IS_RECORD_OF_MOVE)
+    .where(and(eq(localMoves.productId, productId), IS_NOT_FAILED))
     .orderBy(desc(localMoves.sequenceNumber), desc(localMoves.id))
-    .limit(limit)
+    .limit(RECENT_MOVE_LIMIT)
     .all();
+  return rows.map(({ move, status }) => ({ ...move, isPending: status === 'pending' }));
 }
 
 export function deleteSyncedMoves(database: Database, lastSequenceNumber: number, occurredBefore: Instant): void {
@@ -43,13 +46,4 @@ export function deleteSyncedMoves(database: Database, lastSequenceNumber: number
     .delete(localMoves)
     .where(and(lt(localMoves.occurredAt, occurredBefore), lte(localMoves.sequenceNumber, lastSequenceNumber)))
     .run();
-}
-
-function excludeFailedRecords(database: Database): SQL {
-  return notExists(
-    database
-      .select({ id: outbox.id })
-      .from(outbox)
-      .where(and(eq(outbox.sequenceNumber, localMoves.sequenceNumber), eq(outbox.status, 'failed')))
-  );
 }

@@ -1,4 +1,4 @@
-import { eq, inArray, sql } from 'drizzle-orm';
+import { and, count, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { products } from '@/shared/database/schema/catalog';
@@ -42,6 +42,23 @@ export function listPendingProductIds(database: Database): string[] {
     .where(eq(stockLevels.hasPendingMoves, true))
     .all();
   return levels.map(level => level.productId);
+}
+
+/** Counts the active products that have moved and are at or below their reorder level. */
+export function countLowStockProducts(database: Database): number {
+  const row = database
+    .select({ count: count() })
+    .from(stockLevels)
+    .innerJoin(products, eq(products.id, stockLevels.productId))
+    .where(
+      and(
+        eq(products.isArchived, false),
+        isNotNull(stockLevels.movedAt),
+        lte(stockLevels.quantity, products.reorderLevel)
+      )
+    )
+    .get();
+  return row?.count ?? 0;
 }
 
 /** Archived products have no entry. */

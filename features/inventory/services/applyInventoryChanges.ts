@@ -5,6 +5,7 @@ import { DAY_MS, decodeInstant, decodeOptionalInstant } from '@/shared/utils/dat
 import { decodeMoney } from '@/shared/utils/money';
 import { decodeQuantity } from '@/shared/utils/quantity';
 
+import { refreshExpectedQuantities } from '../repositories/countRepository';
 import { deleteSyncedMoves, listMovesAfter } from '../repositories/moveRepository';
 import {
   deleteStaleServerLevels,
@@ -34,6 +35,7 @@ export function applyInventoryChanges(context: ServiceContext, page: PullPage): 
   for (const chunk of splitIntoChunks([...new Set(productIds)], REBUILD_CHUNK_SIZE)) {
     rebuildLevels(context, chunk, page.last_sequence_number);
   }
+  if (productIds.length > 0) refreshExpectedQuantities(database);
 }
 
 function rebuildLevels(context: ServiceContext, productIds: string[], lastSequenceNumber: number): void {

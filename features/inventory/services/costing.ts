@@ -4,6 +4,7 @@ import type { StockReceipt } from '@/shared/database/schema/inventory';
 import { type Halalas, MAX_AMOUNT, multiplyPrice } from '@/shared/utils/money';
 import { QUANTITY_SCALE, type Thousandths } from '@/shared/utils/quantity';
 
+const RECEIPT_TYPES: Schemas['MoveType'][] = ['purchase', 'transfer_in'];
 const RECENT_RECEIPT_LIMIT = 5;
 
 export interface Balance {
@@ -36,13 +37,11 @@ export function applyMove(balance: Balance, { type, quantity, cost = null, refer
       candidate => candidate.referenceId === referenceId && candidate.quantity === -quantity && candidate.cost === -cost
     );
     if (receipt) return reverseReceipt(balance, receipt);
-  } else if (type === 'return') {
-    if (balance.quantity > 0 && quantity > 0 && cost !== costAtAverage) {
-      const averageCost = computeAverageCost(balance, quantity, cost);
-      return { balance: { ...movedBalance, averageCost }, cost, costAdjustment: 0 };
-    }
-  } else if (quantity > 0) {
-    return addReceipt(balance, { referenceId, quantity, cost });
+  }
+  if (quantity > 0 && RECEIPT_TYPES.includes(type)) return addReceipt(balance, { referenceId, quantity, cost });
+  if (quantity > 0 && balance.quantity > 0 && cost !== costAtAverage) {
+    const averageCost = computeAverageCost(balance, quantity, cost);
+    return { balance: { ...movedBalance, averageCost }, cost, costAdjustment: 0 };
   }
   return { balance: movedBalance, cost, costAdjustment: costAtAverage - cost };
 }

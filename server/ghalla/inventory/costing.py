@@ -8,6 +8,7 @@ from uuid import UUID
 from ghalla.inventory.models import MoveType
 from ghalla.money import ZERO, round_money
 
+RECEIPT_TYPES = (MoveType.PURCHASE, MoveType.TRANSFER_IN)
 RECENT_RECEIPT_LIMIT = 5
 MAX_AVERAGE_COST = Decimal("99999999.99")
 
@@ -48,9 +49,7 @@ class Valuation:
 
 
 def apply_move(balance: Balance, move: Move) -> Valuation:
-    moved_balance = Balance(
-        balance.quantity + move.quantity, balance.average_cost, balance.recent_receipts
-    )
+    moved_balance = replace(balance, quantity=balance.quantity + move.quantity)
     cost_at_average = round_money(move.quantity * balance.average_cost)
     if move.cost is None:
         return Valuation(moved_balance, cost_at_average)
@@ -58,12 +57,11 @@ def apply_move(balance: Balance, move: Move) -> Valuation:
         receipt_index = _find_receipt_index(balance, move)
         if receipt_index is not None:
             return _reverse_receipt(balance, receipt_index)
-    elif move.type is MoveType.RETURN:
-        if balance.quantity > 0 and move.quantity > 0 and move.cost != cost_at_average:
-            average_cost = _compute_average_cost(balance, move.quantity, move.cost)
-            return Valuation(replace(moved_balance, average_cost=average_cost), move.cost)
-    elif move.quantity > 0:
+    if move.quantity > 0 and move.type in RECEIPT_TYPES:
         return _add_receipt(balance, move, move.cost)
+    if move.quantity > 0 and balance.quantity > 0 and move.cost != cost_at_average:
+        average_cost = _compute_average_cost(balance, move.quantity, move.cost)
+        return Valuation(replace(moved_balance, average_cost=average_cost), move.cost)
     return Valuation(moved_balance, move.cost, cost_at_average - move.cost)
 
 

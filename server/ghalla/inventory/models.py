@@ -118,3 +118,14 @@ class Transfer(StoreRow):
     source_branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
     destination_branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
     member_id: Mapped[UUID]
+
+
+class WasteEntry(StoreRow):
+    __tablename__ = "waste_entries"
+
+    id: Mapped[IdColumn]
+    move_id: Mapped[int] = mapped_column(ForeignKey("stock_moves.id"))
+    member_id: Mapped[UUID]
+    is_reversed: Mapped[bool] = mapped_column(default=False)
+
+    move: Mapped[StockMove] = relationship()

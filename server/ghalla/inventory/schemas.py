@@ -16,9 +16,14 @@ MovedQuantity = Annotated[EnteredQuantity, Field(gt=0)]
 
 
 class WasteData(Schema):
+    id: UUID
     product_id: UUID
     quantity: MovedQuantity
     reason: WasteReason
+
+
+class WasteReversalData(Schema):
+    waste_id: UUID
 
 
 class TransferLineData(Schema):
@@ -54,6 +59,11 @@ class CountData(Schema):
 class WasteRecord(DeviceRecord):
     type: Literal["waste"]
     payload: WasteData
+
+
+class WasteReversalRecord(DeviceRecord):
+    type: Literal["waste_reversal"]
+    payload: WasteReversalData
 
 
 class TransferRecord(DeviceRecord):
@@ -92,7 +102,7 @@ class StockMoveResponse(Schema):
     cost: MoneySum
     reason: WasteReason | None
     occurred_at: datetime
-    other_branch_id: UUID | None = None
+    other_branch_id: UUID | None
     """For a transfer, the branch at its other end."""
 
 

@@ -8,9 +8,15 @@ from ghalla.devices.models import Device
 from ghalla.devices.records import ChangeQueries, RecordHandler
 from ghalla.inventory.counts import post_count
 from ghalla.inventory.models import StockLevel
-from ghalla.inventory.schemas import CountRecord, StockLevelResponse, TransferRecord, WasteRecord
+from ghalla.inventory.schemas import (
+    CountRecord,
+    StockLevelResponse,
+    TransferRecord,
+    WasteRecord,
+    WasteReversalRecord,
+)
 from ghalla.inventory.transfers import post_transfer
-from ghalla.inventory.waste import post_waste
+from ghalla.inventory.waste import post_waste, reverse_waste
 from ghalla.schemas import Schema
 from ghalla.stores.permissions import Permission
 
@@ -18,6 +24,7 @@ RECORD_HANDLERS: list[RecordHandler[Any]] = [
     RecordHandler(CountRecord, Permission.MANAGE_STOCK, post_count),
     RecordHandler(TransferRecord, Permission.MANAGE_STOCK, post_transfer),
     RecordHandler(WasteRecord, Permission.MANAGE_STOCK, post_waste),
+    RecordHandler(WasteReversalRecord, Permission.MANAGE_STOCK, reverse_waste),
 ]
 
 
