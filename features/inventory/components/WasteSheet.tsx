@@ -14,7 +14,7 @@ import { multiplyPrice } from '@/shared/utils/money';
 
 import { useQuantityEntry } from '../hooks/useQuantityEntry';
 import { useStockLevel } from '../hooks/useStockLevels';
-import { recordWaste, WASTE_REASONS, type WasteReason } from '../services/waste';
+import { recordWaste, type Waste, WASTE_REASONS, type WasteReason } from '../services/waste';
 import { ExcessBadge } from './ExcessBadge';
 import { QuantityPad } from './QuantityPad';
 import { formatCost } from './stockFormatting';
@@ -40,7 +40,13 @@ export function WasteSheet({ product, onRecorded, onClose }: WasteSheetProps): R
       <QuantityPad product={product} entry={entry} action={<ExcessBadge quantity={quantity} level={level} />}>
         <View role="radiogroup" aria-label={t('inventory.waste.reason')} style={layout.row}>
           {WASTE_REASONS.map(option => (
-            <Chip key={option} label={t(`inventory.waste.reasons.${option}`)} isSelected={option === reason} onPress={() => setReason(option)} style={styles.reason} />
+            <Chip
+              key={option}
+              label={t(`inventory.waste.reasons.${option}`)}
+              isSelected={option === reason}
+              onPress={() => setReason(option)}
+              style={styles.reason}
+            />
           ))}
         </View>
       </QuantityPad>

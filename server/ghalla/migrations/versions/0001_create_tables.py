@@ -891,6 +891,21 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "waste_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("move_id", sa.BigInteger(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("is_reversed", sa.Boolean(), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["move_id"], ["stock_moves.id"], name=op.f("fk_waste_entries_move_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_waste_entries_store_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waste_entries")),
+    )
+    op.create_table(
         "cash_movements",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("branch_id", sa.Uuid(), nullable=False),
