@@ -1,4 +1,4 @@
-import { createStore, enterCode, registerDevice, requestCode } from '../e2e/flows/account';
+import { choosePin, createStore, enterCode, requestCode } from '../e2e/flows/account';
 import { test } from '../e2e/support/fixtures';
 import { generateEmailAddress } from '../helpers/server';
 import { captureScreen } from './captureScreen';
@@ -16,7 +16,10 @@ test('account', async ({ app }) => {
   await createStore(app);
   await app.getByLabel(t('stores.device.label')).waitFor();
   await captureScreen(app, 'account-device-pick');
-  await registerDevice(app);
+  await app.pressControl(t('stores.device.submit'));
+  await app.getByText(t('auth.pin.choose')).waitFor();
+  await captureScreen(app, 'account-choose-pin');
+  await choosePin(app);
   await app.getByLabel(t('onboarding.otp')).waitFor();
   await captureScreen(app, 'account-onboarding');
 });

@@ -9,7 +9,7 @@ import { hasRole, type Role } from '@/shared/session/roles';
 import type { Login } from '@/shared/session/Session';
 import { requireValue } from '@/shared/utils/errors';
 
-import { findMember, type Member } from '../repositories/memberRepository';
+import { findMember, listMembers, type Member } from '../repositories/memberRepository';
 
 export const MemberProvider = createContext<Member | undefined>(undefined);
 
@@ -20,6 +20,11 @@ export function useActiveLogin(): Login | undefined {
 
 export function useMemberById(memberId: string | null | undefined): Member | undefined {
   return useLiveQuery([members], findMember, memberId);
+}
+
+/** Includes former members, whose names still appear in history. */
+export function useAllMembers(): Member[] {
+  return useLiveQuery([members], listMembers);
 }
 
 /** The member who is using the app. Available on every screen behind sign-in and device registration. */

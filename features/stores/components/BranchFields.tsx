@@ -16,12 +16,19 @@ export const EMPTY_BRANCH: StoreSetupInput['branch'] = {
 };
 
 /** The fields under `branch` of the surrounding FormProvider. */
-export function BranchFields(): ReactNode {
+export function BranchFields({ hasNameField = true }: { hasNameField?: boolean }): ReactNode {
   const { t } = useTranslation();
   const form = useFormContext<Pick<StoreSetupInput, 'branch'>>();
   return (
     <>
-      <FormTextField form={form} name="branch.name" nextName="branch.building_number" label={t('stores.branchName')} />
+      {hasNameField && (
+        <FormTextField
+          form={form}
+          name="branch.name"
+          nextName="branch.building_number"
+          label={t('stores.branchName')}
+        />
+      )}
       <FormTextField
         form={form}
         name="branch.building_number"

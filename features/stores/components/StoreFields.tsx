@@ -6,8 +6,8 @@ import { FormTextField } from '@/shared/components/FormTextField';
 
 import type { StoreSetupInput } from '../services/sellerFields';
 
-/** The fields under `store` of the surrounding FormProvider. */
-export function StoreFields(): ReactNode {
+/** The fields under `store` of the surrounding FormProvider. The VAT number is read-only once a device is onboarded. */
+export function StoreFields({ isOnboarded = false }: { isOnboarded?: boolean }): ReactNode {
   const { t } = useTranslation();
   const form = useFormContext<Pick<StoreSetupInput, 'store'>>();
   return (
@@ -22,7 +22,7 @@ export function StoreFields(): ReactNode {
       <FormTextField
         form={form}
         name="store.legal_name_en"
-        nextName="store.vat_number"
+        nextName={isOnboarded ? 'store.cr_number' : 'store.vat_number'}
         label={t('stores.legalNameEn')}
         isLeftToRight
       />
@@ -31,13 +31,15 @@ export function StoreFields(): ReactNode {
         name="store.vat_number"
         nextName="store.cr_number"
         label={t('stores.vatNumber')}
+        hint={isOnboarded ? t('stores.serverErrors.vat_number_locked') : undefined}
+        editable={!isOnboarded}
         keyboardType="number-pad"
       />
       <FormTextField
         form={form}
         name="store.cr_number"
         label={t('stores.crNumber')}
-        hint={t('stores.crNumberHint')}
+        hint={isOnboarded ? undefined : t('stores.crNumberHint')}
         keyboardType="number-pad"
       />
     </>

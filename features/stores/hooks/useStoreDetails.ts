@@ -1,7 +1,14 @@
 import { branches, stores } from '@/shared/database/schema/stores';
 import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
 
-import { type Branch, getBranch, getStore, listActiveBranches, type Store } from '../repositories/storeRepository';
+import {
+  type Branch,
+  getBranch,
+  getStore,
+  listActiveBranches,
+  listBranches,
+  type Store,
+} from '../repositories/storeRepository';
 
 export function useStoreDetails(): Store {
   return useLiveQuery([stores], getStore);
@@ -13,4 +20,8 @@ export function useBranch(): Branch {
 
 export function useActiveBranches(): Branch[] {
   return useLiveQuery([branches], listActiveBranches);
+}
+
+export function useAllBranches(): Branch[] {
+  return useLiveQuery([branches], listBranches);
 }

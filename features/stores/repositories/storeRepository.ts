@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { desc, eq } from 'drizzle-orm';
 
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
 import type { Schemas } from '@/shared/api/types';
@@ -22,6 +22,11 @@ export function getBranch(database: Database): Branch {
 
 export function listActiveBranches(database: Database): Branch[] {
   return database.select().from(branches).where(eq(branches.isActive, true)).orderBy(branches.name).all();
+}
+
+/** Active branches first. */
+export function listBranches(database: Database): Branch[] {
+  return database.select().from(branches).orderBy(desc(branches.isActive), branches.name).all();
 }
 
 export function saveStore(database: Database, store: Schemas['StoreResponse']): void {

@@ -2,7 +2,12 @@ import { readData } from '@/shared/api/client';
 import type { Schemas } from '@/shared/api/types';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 
-import { saveBranch } from '../repositories/storeRepository';
+import { type Branch, saveBranch } from '../repositories/storeRepository';
+
+export function encodeBranchDetails(branch: Branch): Schemas['BranchDetails'] {
+  const { name, street, buildingNumber, district, city, postalCode } = branch;
+  return { name, street, building_number: buildingNumber, district, city, postal_code: postalCode };
+}
 
 export async function createBranch({ api, database }: ServiceContext, body: Schemas['NewBranch']): Promise<void> {
   saveBranch(database, await readData(api.POST('/branches', { body })));

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
+import { Sheet } from '@/shared/components/Sheet';
+import { Touchable } from '@/shared/components/Touchable';
+import { layout } from '@/shared/theme/layout';
+import { sizes } from '@/shared/theme/tokens';
+
+export interface ChoiceProps<Value> {
+  title: string;
+  options: { value: Value; label: string }[];
+  selectedValue: Value;
+  onSelect: (value: Value) => void;
+}
+
+export function ChoiceSheet<Value>({
+  title,
+  options,
+  selectedValue,
+  onSelect,
+  onClose,
+}: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
+  function selectValue(value: Value): void {
+    onClose();
+    onSelect(value);
+  }
+
+  return (
+    <Sheet onClose={onClose}>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <View role="radiogroup">
+        {options.map(({ value, label }) => (
+          <Touchable
+            key={String(value)}
+            role="radio"
+            aria-label={label}
+            aria-checked={value === selectedValue}
+            onPress={() => selectValue(value)}
+            style={[layout.row, styles.option]}
+          >
+            <Icon name={value === selectedValue ? 'radiobox-marked' : 'radiobox-blank'} color="primary" />
+            <AppText style={layout.fill}>{label}</AppText>
+          </Touchable>
+        ))}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { minHeight: sizes.touchTarget },
+});
