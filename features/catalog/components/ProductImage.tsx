@@ -6,9 +6,9 @@ import { AppText } from '@/shared/components/AppText';
 import { useLanguage } from '@/shared/hooks/useLanguage';
 import { type BilingualName, getPrimaryName } from '@/shared/locales/names';
 import { layout } from '@/shared/theme/layout';
-import { categoryColors, sizes } from '@/shared/theme/tokens';
+import { categoryColors, radius, sizes } from '@/shared/theme/tokens';
 
-import { produceImages } from '../data/produceImages';
+import { useImageSource } from '../hooks/useImageSource';
 import type { Product } from '../repositories/productRepository';
 
 interface ProductImageProps {
@@ -20,8 +20,9 @@ interface ProductImageProps {
 export function ProductImage({ product, size = sizes.thumbnail }: ProductImageProps): ReactNode {
   const [initial] = getPrimaryName(product, useLanguage());
   const dimensions = { width: size, height: size };
-  const source = produceImages[product.imageKey ?? ''];
-  if (source) return <Image source={source} contentFit="contain" style={dimensions} />;
+  const source = useImageSource(product.imageKey);
+  if (source)
+    return <Image source={source} recyclingKey={product.imageKey} style={[dimensions, { borderRadius: radius.sm }]} />;
   const colorIndex = parseInt(product.categoryId?.slice(0, 2) ?? '0', 16) % categoryColors.length;
   return (
     <View

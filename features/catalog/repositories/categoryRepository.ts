@@ -1,8 +1,8 @@
-import { eq } from 'drizzle-orm';
+import { count, eq } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { replaceRows } from '@/shared/database/replaceRows';
-import { categories } from '@/shared/database/schema/catalog';
+import { categories, products } from '@/shared/database/schema/catalog';
 
 export type Category = typeof categories.$inferSelect;
 
@@ -17,6 +17,16 @@ export function listCategories(database: Database): Category[] {
     .where(eq(categories.isDeleted, false))
     .orderBy(categories.sortOrder, categories.id)
     .all();
+}
+
+export function countProductsByCategory(database: Database): Map<string | null, number> {
+  const rows = database
+    .select({ categoryId: products.categoryId, productCount: count() })
+    .from(products)
+    .where(eq(products.isArchived, false))
+    .groupBy(products.categoryId)
+    .all();
+  return new Map(rows.map(row => [row.categoryId, row.productCount]));
 }
 
 export function upsertCategories(database: Database, rows: Category[]): void {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, max, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { replaceRows } from '@/shared/database/replaceRows';
@@ -41,6 +41,16 @@ export function getNextSortOrder(database: Database): number {
 
 export function upsertProducts(database: Database, rows: Product[]): void {
   replaceRows(database, products, rows);
+}
+
+/** Sets each product's sort order to its index in `productIds`. */
+export function updateSortOrders(database: Database, productIds: string[]): void {
+  database
+    .update(products)
+    .set({ sortOrder: sql`entry.key` })
+    .from(sql`json_each(${JSON.stringify(productIds)}) as entry`)
+    .where(eq(products.id, sql`entry.value`))
+    .run();
 }
 
 function listProducts(

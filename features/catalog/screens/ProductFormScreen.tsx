@@ -1,55 +1,45 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { useActor } from '@/features/auth/hooks/useMember';
 import { AppButton } from '@/shared/components/AppButton';
 import { Card } from '@/shared/components/Card';
 import { FormChoice } from '@/shared/components/FormChoice';
 import { FormSwitch } from '@/shared/components/FormSwitch';
 import { FormTextField } from '@/shared/components/FormTextField';
+import { IconAction } from '@/shared/components/IconAction';
+import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
-import { useAction } from '@/shared/hooks/useAction';
-import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
-import { moneyField, nameField, shortTextField } from '@/shared/utils/fields';
+import type { ScreenProps } from '@/shared/navigation/routes';
 
-import { createProduct, type NewProduct } from '../services/saveProduct';
+import { ArchiveAction } from '../components/ArchiveAction';
+import { CategoryField } from '../components/CategoryField';
+import { CodeFields } from '../components/CodeFields';
+import { ImageField } from '../components/ImageField';
+import { StockFields } from '../components/StockFields';
+import { useProduct } from '../hooks/useCatalog';
+import { usePhotoUpload } from '../hooks/usePhotoUpload';
+import { useProductForm } from '../hooks/useProductForm';
+import { SELL_MODES } from '../services/productForm';
 
-const SELL_MODES = ['weight', 'unit'] as const;
-const productSchema = z.object({
-  nameAr: nameField,
-  nameEn: shortTextField,
-  sellMode: z.enum(SELL_MODES),
-  price: moneyField,
-  isQuickKey: z.boolean(),
-});
-
-const EMPTY_PRODUCT: z.input<typeof productSchema> = {
-  nameAr: '',
-  nameEn: '',
-  sellMode: 'weight',
-  price: '',
-  isQuickKey: true,
-};
-
-export function ProductFormScreen(): ReactNode {
+export function ProductFormScreen({ navigation, route }: ScreenProps<'ProductForm'>): ReactNode {
   const { t } = useTranslation();
-  const actor = useActor();
-  const form = useForm({
-    resolver: zodResolver(productSchema),
-    defaultValues: EMPTY_PRODUCT,
-  });
-  const closeScreen = useDiscardGuard(form.formState.isDirty);
-  const action = useAction((context, fields: NewProduct) => createProduct(context, actor, fields), {
-    onSuccess: closeScreen,
-  });
+  const product = useProduct(route.params?.productId);
+  const { form, priceScope, duplicateError, clearDuplicateError, submitForm, closeScreen } = useProductForm(product);
+  const upload = usePhotoUpload(imageKey => form.setValue('imageKey', imageKey, { shouldDirty: true }));
+  const historyAction = product && (
+    <IconAction
+      icon="history"
+      label={t('catalog.history.title')}
+      onPress={() => navigation.navigate('PriceHistory', { productId: product.id })}
+    />
+  );
   return (
     <Screen
-      title={t('catalog.newProduct')}
-      footer={<AppButton label={t('common.save')} onPress={form.handleSubmit(action.run)} />}
+      title={t(product ? 'catalog.editProduct' : 'catalog.newProduct')}
+      actions={historyAction}
+      footer={<AppButton label={t('common.save')} disabled={upload.isPending} onPress={submitForm} />}
     >
+      {product?.isArchived && <Notice tone="warning" text={t('catalog.archive.notice')} />}
       <Card>
         <FormTextField form={form} name="nameAr" nextName="nameEn" label={t('catalog.nameAr')} />
         <FormTextField form={form} name="nameEn" nextName="price" label={t('catalog.nameEn')} isLeftToRight />
@@ -59,9 +49,32 @@ export function ProductFormScreen(): ReactNode {
           label={t('catalog.sellMode')}
           options={SELL_MODES.map(value => ({ value, label: t(`catalog.sellModes.${value}`) }))}
         />
-        <FormTextField form={form} name="price" label={t('catalog.price')} keyboardType="decimal-pad" />
-        <FormSwitch form={form} name="isQuickKey" label={t('catalog.quickKey')} hint={t('catalog.quickKeyHint')} />
+        {product && form.formState.dirtyFields.sellMode && (
+          <Notice tone="warning" text={t('catalog.sellModeWarning')} />
+        )}
+        <FormTextField
+          form={form}
+          name="price"
+          label={t('catalog.price')}
+          hint={priceScope === 'store' ? undefined : t(`catalog.scopeHints.${priceScope}`)}
+          keyboardType="decimal-pad"
+        />
       </Card>
+      <Card title={t('catalog.sections.checkout')}>
+        <ImageField form={form} upload={upload} />
+        <CategoryField form={form} />
+        <FormSwitch form={form} name="isQuickKey" label={t('catalog.quickKey')} hint={t('catalog.quickKeyHint')} />
+        <FormTextField
+          form={form}
+          name="aliases"
+          nextName="barcode"
+          label={t('catalog.aliases')}
+          hint={t('catalog.aliasesHint')}
+        />
+      </Card>
+      <CodeFields form={form} duplicateError={duplicateError} onChange={clearDuplicateError} />
+      <StockFields form={form} />
+      {product && <ArchiveAction product={product} onArchived={closeScreen} />}
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import type { Instant } from '@/shared/utils/dates';
 import { findCategory, upsertCategories } from '../repositories/categoryRepository';
 import { savePriceChanges } from '../repositories/priceChangeRepository';
 import { findScopedPrice, saveScopedPrices, type ScopedPrice } from '../repositories/priceRepository';
-import { findProduct, upsertProducts } from '../repositories/productRepository';
+import { findProduct, updateSortOrders, upsertProducts } from '../repositories/productRepository';
 import {
   decodeCategory,
   decodePriceChange,
@@ -24,6 +24,7 @@ export function applyCatalogChanges(context: ServiceContext, page: PullPage): vo
   const prices = [...products.map(decodeStorePrice), ...branch_prices.map(decodeScopedPrice)];
   upsertCategories(database, mergeRows(database, 'category', categories.map(decodeCategory), findCategory));
   upsertProducts(database, mergeRows(database, 'product', products.map(decodeProduct), findProduct));
+  listPendingPayloads(database, 'quick_key_order').forEach(order => updateSortOrders(database, order.product_ids));
   saveScopedPrices(database, mergePrices(database, prices));
   savePriceChanges(database, price_changes.map(decodePriceChange));
   expirePrices(context);

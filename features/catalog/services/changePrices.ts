@@ -5,7 +5,7 @@ import { type Actor, appendRecord } from '@/shared/database/outbox';
 import { estimateServerTime } from '@/shared/database/syncState';
 import { DAY_MS, encodeInstant, getBusinessDayStart, type Instant } from '@/shared/utils/dates';
 import { requireValue, RuleError } from '@/shared/utils/errors';
-import { encodeMoney, type Halalas, MAX_AMOUNT } from '@/shared/utils/money';
+import { encodeMoney, type Halalas, MAX_AMOUNT, parseMoney } from '@/shared/utils/money';
 
 import { listPriceChanges, type PriceChange, savePriceChanges } from '../repositories/priceChangeRepository';
 import {
@@ -33,12 +33,11 @@ type PriceEdit = Omit<PriceChange, 'id' | 'memberId' | 'changedAt'>;
  */
 export function changePrices(context: ServiceContext, actor: Actor, changes: NewPrice[], scope: PriceScope): void {
   changes.forEach(change => checkPrice(change.newPrice));
-  const overridingScopes = SCOPES_BY_PRECEDENCE.slice(0, SCOPES_BY_PRECEDENCE.indexOf(scope));
   runTransaction(context.database, () => {
     expirePrices(context);
     for (const { productId, newPrice } of changes) {
       const activePrices = listActivePrices(context.database, productId);
-      const overrides = activePrices.filter(active => overridingScopes.includes(active.scope));
+      const overrides = activePrices.filter(active => isOverridingScope(active.scope, scope));
       const replaced = requireValue(activePrices[overrides.length], `the price of product ${productId}`);
       if (replaced.scope !== scope || replaced.price !== newPrice)
         savePriceEdit(context, actor, { productId, scope, isRemoval: false, oldPrice: replaced.price, newPrice });
@@ -60,6 +59,16 @@ export function removePriceOverride(context: ServiceContext, actor: Actor, produ
 /** Ends the prices whose business day is over. Every device does so by its own clock, so nothing is synced. */
 export function expirePrices(context: ServiceContext): void {
   runTransaction(context.database, () => updateExpiredPrices(context.database, estimateServerTime(context)));
+}
+
+export function isOverridingScope(scope: PriceScope, otherScope: PriceScope): boolean {
+  return SCOPES_BY_PRECEDENCE.indexOf(scope) < SCOPES_BY_PRECEDENCE.indexOf(otherScope);
+}
+
+/** Parses what a user typed. Returns null unless it is a valid price. */
+export function parsePrice(text: string): Halalas | null {
+  const price = parseMoney(text);
+  return price !== null && isValidPrice(price) ? price : null;
 }
 
 export function isValidPrice(price: Halalas): boolean {

@@ -27,7 +27,7 @@ export function listProductsWithCode(database: Database, field: CodeField, code:
 
 /** Returns every stored spelling of `code`. Equivalent codes have the same first element. */
 export function listEquivalentCodes(field: CodeField, code: string): string[] {
-  const text = normalizeDigits(code).trim();
+  const text = normalizeDigits(code).replace(/\s/g, '');
   if (field === 'plu') return [normalizePlu(text)];
   return /^\d{12,14}$/.test(text) ? GTIN_LENGTHS.map(length => padNumber(text, length)) : [text];
 }

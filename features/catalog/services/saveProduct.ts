@@ -6,12 +6,14 @@ import { requireValue } from '@/shared/utils/errors';
 import { findScopedPrice, saveScopedPrices } from '../repositories/priceRepository';
 import { getNextSortOrder, getProduct, type Product, upsertProducts } from '../repositories/productRepository';
 import { encodeProduct } from './catalogEncoding';
+import { checkCodesAreUnique } from './duplicateCodes';
 import { getEditTime } from './editTime';
 import { normalizePlu } from './productLookup';
 
-/** The price is changed by changePrices. */
-export type ProductChanges = Partial<Omit<Product, 'id' | 'price' | 'updatedAt'>>;
-export type NewProduct = Pick<Product, 'nameAr' | 'nameEn' | 'sellMode' | 'price'> & ProductChanges;
+/** The price and the sort order have records of their own: see changePrices and saveQuickKeyOrder. */
+export type ProductChanges = Partial<Omit<Product, 'id' | 'price' | 'sortOrder' | 'updatedAt'>>;
+export type NewProduct = Pick<Product, 'nameAr' | 'nameEn' | 'sellMode' | 'price'> &
+  Partial<Omit<Product, 'id' | 'updatedAt'>>;
 
 export function createProduct(context: ServiceContext, actor: Actor, fields: NewProduct): Product {
   const { database, platform } = context;
@@ -30,6 +32,7 @@ export function createProduct(context: ServiceContext, actor: Actor, fields: New
     id: platform.crypto.generateId(),
     updatedAt: getEditTime(context),
   };
+  checkCodesAreUnique(database, product);
   const { id: productId, price, updatedAt } = product;
   return runTransaction(database, () => {
     saveScopedPrices(database, [{ productId, scope: 'store', price, expiresAt: null, isExpired: false, updatedAt }]);
@@ -45,6 +48,7 @@ export function updateProduct(
 ): Product {
   const previous = getProduct(context.database, productId);
   const product = { ...previous, ...changes, updatedAt: getEditTime(context, previous.updatedAt) };
+  checkCodesAreUnique(context.database, product, previous);
   return runTransaction(context.database, () => writeProduct(context, actor, product));
 }
 

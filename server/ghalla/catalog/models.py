@@ -37,7 +37,11 @@ class Category(Versioned, StoreRow):
 
 class Product(Versioned, StoreRow):
     __tablename__ = "products"
-    __table_args__ = (Index(None, "store_id", "version"),)
+    __table_args__ = (
+        Index(None, "store_id", "version"),
+        Index(None, "store_id", "barcode"),
+        Index(None, "store_id", "plu"),
+    )
 
     id: Mapped[IdColumn]
     # No foreign keys: after a restore, a product can be replayed before what it refers to.
@@ -54,6 +58,7 @@ class Product(Versioned, StoreRow):
     barcode: Mapped[str | None]
     plu: Mapped[str | None]
     image_key: Mapped[str | None]
+    """The key of an illustration bundled with the app, or of a ProductPhoto."""
     is_quick_key: Mapped[bool] = mapped_column(default=False)
     sort_order: Mapped[int] = mapped_column(default=0)
     reorder_level: Mapped[QuantityColumn] = mapped_column(default=0)
@@ -90,3 +95,12 @@ class PriceChange(Versioned, StoreRow):
     new_price: Mapped[MoneyColumn]
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id"))
     changed_at: Mapped[datetime]
+
+
+class ProductPhoto(StoreRow):
+    __tablename__ = "product_photos"
+    __table_args__ = (Index(None, "store_id", "created_at"),)
+
+    image_key: Mapped[str] = mapped_column(primary_key=True)
+    jpeg: Mapped[bytes]
+    created_at: Mapped[datetime]

@@ -8,6 +8,9 @@ from ghalla.catalog.models import PriceScope, SellMode
 from ghalla.devices.records import DeviceRecord
 from ghalla.schemas import Instant, Money, Name, Quantity, Schema, ShortText
 
+MAX_PHOTO_BYTES = 450_000
+MAX_QUICK_KEY_COUNT = 20_000
+
 Barcode = Annotated[str, StringConstraints(pattern=r"^[!-~]{1,48}$")]
 Plu = Annotated[str, StringConstraints(pattern=r"^[0-9]{5}$")]
 SortOrder = Annotated[int, Field(ge=0, le=1_000_000)]
@@ -46,6 +49,7 @@ class ProductData(CatalogEdit):
     image_key: ShortText | None
     is_quick_key: bool
     sort_order: SortOrder
+    """Likewise read only for a new product. A quick_key_order record changes it afterwards."""
     reorder_level: Quantity
     is_archived: bool
 
@@ -95,6 +99,19 @@ class BranchPriceResponse(Schema):
     updated_at: datetime
 
 
+class QuickKeyOrderData(Schema):
+    product_ids: list[UUID] = Field(max_length=MAX_QUICK_KEY_COUNT)
+
+
+class PhotoUploadRequest(Schema):
+    jpeg_base64: str = Field(max_length=MAX_PHOTO_BYTES * 4 // 3)
+
+
+class PhotoResponse(Schema):
+    image_key: str
+    jpeg_base64: str
+
+
 class CategoryRecord(DeviceRecord):
     type: Literal["category"]
     payload: CategoryData
@@ -108,3 +125,8 @@ class ProductRecord(DeviceRecord):
 class PriceChangeRecord(DeviceRecord):
     type: Literal["price_change"]
     payload: PriceChangeData
+
+
+class QuickKeyOrderRecord(DeviceRecord):
+    type: Literal["quick_key_order"]
+    payload: QuickKeyOrderData

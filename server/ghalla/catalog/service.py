@@ -2,8 +2,16 @@
 
 from datetime import datetime
 
+from sqlalchemy import select
+
+from ghalla.catalog.codes import flag_duplicate_codes
 from ghalla.catalog.models import Category, Product
-from ghalla.catalog.schemas import CategoryRecord, PriceChangeRecord, ProductRecord
+from ghalla.catalog.schemas import (
+    CategoryRecord,
+    PriceChangeRecord,
+    ProductRecord,
+    QuickKeyOrderRecord,
+)
 from ghalla.clock import get_current_time
 from ghalla.devices.records import RecordContext
 
@@ -34,12 +42,24 @@ def save_product(context: RecordContext, record: ProductRecord) -> None:
     if existing and existing.updated_at > edited_at:
         context.mark_superseded(existing)
         return
+    flag_duplicate_codes(context, record.payload, existing)
     context.session.merge(
         Product(
             store_id=context.device.store_id,
             updated_at=edited_at,
             price=existing.price if existing else record.payload.price,
             price_updated_at=existing.price_updated_at if existing else edited_at,
-            **record.payload.model_dump(exclude={"price", "updated_at"}),
+            sort_order=existing.sort_order if existing else record.payload.sort_order,
+            **record.payload.model_dump(exclude={"price", "sort_order", "updated_at"}),
         )
     )
+
+
+def save_quick_key_order(context: RecordContext, record: QuickKeyOrderRecord) -> None:
+    """The last order to arrive wins. updated_at is kept, so that no product edit loses to it."""
+    indexes = {product_id: index for index, product_id in enumerate(record.payload.product_ids)}
+    statement = select(Product).where(
+        Product.store_id == context.device.store_id, Product.id.in_(indexes)
+    )
+    for product in context.session.scalars(statement):
+        product.sort_order = indexes[product.id]

@@ -15,6 +15,7 @@ from ghalla.catalog.schemas import (
     PriceChangeResponse,
     ProductRecord,
     ProductResponse,
+    QuickKeyOrderRecord,
 )
 from ghalla.clock import get_current_time
 from ghalla.devices.models import Device
@@ -28,6 +29,7 @@ RECORD_HANDLERS: list[RecordHandler[Any]] = [
     RecordHandler(CategoryRecord, Permission.MANAGE_CATALOG, service.save_category),
     RecordHandler(ProductRecord, Permission.MANAGE_CATALOG, service.save_product),
     RecordHandler(PriceChangeRecord, Permission.MANAGE_CATALOG, prices.change_price),
+    RecordHandler(QuickKeyOrderRecord, Permission.MANAGE_CATALOG, service.save_quick_key_order),
 ]
 
 

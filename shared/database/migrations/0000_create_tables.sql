@@ -28,6 +28,12 @@ CREATE TABLE `price_changes` (
 );
 --> statement-breakpoint
 CREATE INDEX `price_changes_product` ON `price_changes` (`product_id`,`changed_at`);--> statement-breakpoint
+CREATE TABLE `product_photos` (
+	`image_key` text PRIMARY KEY NOT NULL,
+	`cached_at` integer NOT NULL,
+	`jpeg_base64` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `product_prices` (
 	`product_id` text NOT NULL,
 	`scope` text NOT NULL,
@@ -60,6 +66,8 @@ CREATE TABLE `products` (
 --> statement-breakpoint
 CREATE INDEX `products_barcode` ON `products` (`barcode`);--> statement-breakpoint
 CREATE INDEX `products_plu` ON `products` (`plu`);--> statement-breakpoint
+CREATE INDEX `products_image` ON `products` (`image_key`);--> statement-breakpoint
+CREATE INDEX `products_sort_order` ON `products` (`sort_order`);--> statement-breakpoint
 CREATE TABLE `count_draft_lines` (
 	`product_id` text PRIMARY KEY NOT NULL,
 	`counted_quantity` integer NOT NULL,

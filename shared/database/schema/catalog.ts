@@ -26,6 +26,7 @@ export const products = sqliteTable(
     price: integer().notNull(),
     barcode: text(),
     plu: text(),
+    /** The key of a bundled illustration, or `photo:` followed by the id of a photo on the server. */
     imageKey: text(),
     isQuickKey: integer({ mode: 'boolean' }).notNull(),
     sortOrder: integer().notNull(),
@@ -33,7 +34,12 @@ export const products = sqliteTable(
     isArchived: integer({ mode: 'boolean' }).notNull(),
     updatedAt: integer().notNull(),
   },
-  table => [index('products_barcode').on(table.barcode), index('products_plu').on(table.plu)]
+  table => [
+    index('products_barcode').on(table.barcode),
+    index('products_plu').on(table.plu),
+    index('products_image').on(table.imageKey),
+    index('products_sort_order').on(table.sortOrder),
+  ]
 );
 
 /** A product's store price, and this branch's overrides of it. */
@@ -65,3 +71,9 @@ export const priceChanges = sqliteTable(
   },
   table => [index('price_changes_product').on(table.productId, table.changedAt)]
 );
+
+export const productPhotos = sqliteTable('product_photos', {
+  imageKey: text().primaryKey(),
+  cachedAt: integer().notNull(),
+  jpegBase64: text().notNull(),
+});

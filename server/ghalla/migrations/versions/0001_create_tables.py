@@ -282,6 +282,23 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'active'"),
     )
     op.create_table(
+        "product_photos",
+        sa.Column("image_key", sa.Text(), nullable=False),
+        sa.Column("jpeg", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_product_photos_store_id")
+        ),
+        sa.PrimaryKeyConstraint("image_key", name=op.f("pk_product_photos")),
+    )
+    op.create_index(
+        op.f("ix_product_photos_store_id_created_at"),
+        "product_photos",
+        ["store_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "products",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("category_id", sa.Uuid(), nullable=True),
@@ -309,6 +326,10 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_products_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_products")),
     )
+    op.create_index(
+        op.f("ix_products_store_id_barcode"), "products", ["store_id", "barcode"], unique=False
+    )
+    op.create_index(op.f("ix_products_store_id_plu"), "products", ["store_id", "plu"], unique=False)
     op.create_index(
         op.f("ix_products_store_id_version"), "products", ["store_id", "version"], unique=False
     )
