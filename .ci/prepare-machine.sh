@@ -3,7 +3,7 @@
 tool_directory="${XDG_CACHE_HOME:-$HOME/.cache}/ghalla-ci"
 
 # The last four are for the independent invoice verifier.
-packages=(postgresql chromium poppler-utils python3-venv python3-lxml python3-cryptography libsaxonhe-java default-jre-headless)
+packages=(postgresql chromium curl python3-venv python3-lxml python3-cryptography libsaxonhe-java default-jre-headless)
 if ! dpkg --status "${packages[@]}" >/dev/null 2>&1; then
   apt-get update -qq
   DEBIAN_FRONTEND=noninteractive apt-get install -y -qq --no-install-recommends --no-upgrade "${packages[@]}"

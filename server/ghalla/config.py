@@ -7,10 +7,13 @@ from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 
-class Settings(BaseSettings):
+class DatabaseSettings(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+psycopg)?://")
+
+
+class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
     """Keys the sign-in code hashes and encrypts the ZATCA API secrets."""
     code_requests_per_contact: int = 5
