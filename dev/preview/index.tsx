@@ -1,5 +1,6 @@
 // First, because libraries read the direction while they load.
 import './layoutDirection';
+import './textInputState';
 
 import { registerRootComponent } from 'expo';
 import { type ReactNode, use } from 'react';

@@ -8,11 +8,13 @@ from fastapi import FastAPI
 from ghalla.auth.delivery import CodeSender
 from ghalla.auth.router import router as auth_router
 from ghalla.auth.senders import EmailSender, SmsSender
+from ghalla.catalog.importing.router import router as importing_router
 from ghalla.catalog.router import router as catalog_router
 from ghalla.config import Settings
 from ghalla.database import create_database_engine, create_session_factory
 from ghalla.devices.router import router as devices_router
 from ghalla.errors import ErrorResponse, install_error_handlers
+from ghalla.health import router as health_router
 from ghalla.inventory.router import router as inventory_router
 from ghalla.purchasing.router import router as purchasing_router
 from ghalla.reports.router import router as reports_router
@@ -23,11 +25,13 @@ from ghalla.zatca.client import ZatcaClient
 from ghalla.zatca.router import router as zatca_router
 
 ROUTERS = (
+    health_router,
     auth_router,
     stores_router,
     devices_router,
     zatca_router,
     catalog_router,
+    importing_router,
     inventory_router,
     sales_router,
     purchasing_router,

@@ -4,6 +4,7 @@ import checkout from './ar/checkout.json';
 import common from './ar/common.json';
 import inventory from './ar/inventory.json';
 import onboarding from './ar/onboarding.json';
+import productImport from './ar/productImport.json';
 import purchasing from './ar/purchasing.json';
 import reports from './ar/reports.json';
 import sales from './ar/sales.json';
@@ -18,6 +19,7 @@ export const ar = {
   auth,
   stores,
   catalog,
+  productImport,
   inventory,
   purchasing,
   shifts,

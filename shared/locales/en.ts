@@ -4,6 +4,7 @@ import checkout from './en/checkout.json';
 import common from './en/common.json';
 import inventory from './en/inventory.json';
 import onboarding from './en/onboarding.json';
+import productImport from './en/productImport.json';
 import purchasing from './en/purchasing.json';
 import reports from './en/reports.json';
 import sales from './en/sales.json';
@@ -18,6 +19,7 @@ export const en = {
   auth,
   stores,
   catalog,
+  productImport,
   inventory,
   purchasing,
   shifts,
