@@ -4,6 +4,8 @@ import { type ComponentType, type ReactNode, useEffect } from 'react';
 import { useMember } from '@/features/auth/hooks/useMember';
 import { useIsOnboarded } from '@/features/invoicing/hooks/useIsOnboarded';
 import { precomputeCurveTables } from '@/features/invoicing/services/signer';
+import { useIssuerRefresh } from '@/features/sales/hooks/useOtherDevices';
+import { useKeepAwakeDuringShift } from '@/features/shifts/hooks/useKeepAwakeDuringShift';
 import { useServices } from '@/shared/context/useServices';
 import type { RouteName, StackParams } from '@/shared/navigation/routes';
 import { hasRole } from '@/shared/session/roles';
@@ -20,6 +22,8 @@ export function MainNavigator(): ReactNode {
   const permittedRoutes = Object.entries(featureRoutes).filter(([, route]) => hasRole(member, route.role));
 
   useEffect(() => precomputeCurveTables(context), [context]);
+  useKeepAwakeDuringShift();
+  useIssuerRefresh();
 
   return (
     <Stack.Navigator

@@ -1,7 +1,9 @@
-import { eq } from 'drizzle-orm';
+import { eq, sum } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { payments, saleLines, sales } from '@/shared/database/schema/sales';
+import { requireValue } from '@/shared/utils/errors';
+import type { Thousandths } from '@/shared/utils/quantity';
 
 export type SaleLine = Omit<typeof saleLines.$inferSelect, 'saleId' | 'lineIndex'>;
 export type Payment = Omit<typeof payments.$inferSelect, 'saleId' | 'paymentIndex'>;
@@ -20,6 +22,10 @@ export function findSale(database: Database, saleId: string): Sale | undefined {
   };
 }
 
+export function getSale(database: Database, saleId: string): Sale {
+  return requireValue(findSale(database, saleId), `sale ${saleId}`);
+}
+
 export function insertSale(database: Database, sale: NewSale): void {
   const saleId = sale.id;
   database.insert(sales).values(sale).run();
@@ -32,4 +38,20 @@ export function insertSale(database: Database, sale: NewSale): void {
     .insert(payments)
     .values(sale.payments.map((payment, paymentIndex) => ({ ...payment, saleId, paymentIndex })))
     .run();
+}
+
+export function listCreditNotes(database: Database, originalSaleId: string): (typeof sales.$inferSelect)[] {
+  return database.select().from(sales).where(eq(sales.originalSaleId, originalSaleId)).all();
+}
+
+/** Returns the quantities on this device's credit notes, by the line index of the invoice. */
+export function sumReturnedQuantities(database: Database, originalSaleId: string): Map<number | null, Thousandths> {
+  const rows = database
+    .select({ lineIndex: saleLines.originalLineIndex, quantity: sum(saleLines.quantity).mapWith(Number) })
+    .from(sales)
+    .innerJoin(saleLines, eq(saleLines.saleId, sales.id))
+    .where(eq(sales.originalSaleId, originalSaleId))
+    .groupBy(saleLines.originalLineIndex)
+    .all();
+  return new Map(rows.map(row => [row.lineIndex, row.quantity]));
 }

@@ -1,11 +1,10 @@
 import { getLatestDocument, type IssuedDocument } from '@/features/invoicing/repositories/documentRepository';
 import type { Database } from '@/shared/database/database';
-import { getRecordStatus } from '@/shared/database/outbox';
+import { getRecordStatus, type OutboxStatus } from '@/shared/database/outbox';
 import { sumBy } from '@/shared/utils/decimal';
-import { requireValue } from '@/shared/utils/errors';
 import type { Halalas } from '@/shared/utils/money';
 
-import { findSale, type Sale } from '../repositories/saleRepository';
+import { getSale, type Sale } from '../repositories/saleRepository';
 
 /** How far a sale has got from the device to the tax authority. */
 export type DeliveryState = 'local' | 'failed' | IssuedDocument['zatcaState'];
@@ -18,13 +17,20 @@ export interface Receipt {
 }
 
 export function getReceipt(database: Database, saleId: string): Receipt {
-  const sale = requireValue(findSale(database, saleId), `sale ${saleId}`);
+  const sale = getSale(database, saleId);
   const document = getLatestDocument(database, saleId);
-  const statesByRecordStatus = { pending: 'local', failed: 'failed', acknowledged: document.zatcaState } as const;
   return {
     sale,
     document,
     change: sumBy(sale.payments, ({ amount, tendered }) => (tendered ?? amount) - amount),
-    deliveryState: statesByRecordStatus[getRecordStatus(database, sale.sequenceNumber)],
+    deliveryState: getDeliveryState(getRecordStatus(database, sale.sequenceNumber), document.zatcaState),
   };
+}
+
+export function getDeliveryState(
+  recordStatus: OutboxStatus | null,
+  zatcaState: IssuedDocument['zatcaState']
+): DeliveryState {
+  if (recordStatus === 'pending') return 'local';
+  return recordStatus === 'failed' ? 'failed' : zatcaState;
 }

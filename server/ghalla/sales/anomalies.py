@@ -3,6 +3,7 @@
 from sqlalchemy import select
 
 from ghalla.catalog.models import Product
+from ghalla.catalog.prices import find_effective_prices
 from ghalla.devices.models import FlagCode
 from ghalla.devices.records import RecordContext
 from ghalla.money import ZERO, compute_vat, round_money
@@ -61,6 +62,9 @@ def _check_products(context: RecordContext, sale: Sale) -> set[FlagCode]:
         Product.store_id == sale.store_id, Product.id.in_({line.product_id for line in sale.lines})
     )
     products = {product.id: product for product in context.session.scalars(statement)}
+    prices = find_effective_prices(
+        context.session, sale.branch_id, products.values(), sale.occurred_at
+    )
     codes = set()
     for line in sale.lines:
         product = products.get(line.product_id)
@@ -69,6 +73,6 @@ def _check_products(context: RecordContext, sale: Sale) -> set[FlagCode]:
             continue
         if product.is_archived:
             codes.add(FlagCode.ARCHIVED_PRODUCT)
-        if line.unit_price != product.price and product.price_updated_at <= sale.occurred_at:
+        if prices.get(line.product_id, line.unit_price) != line.unit_price:
             codes.add(FlagCode.STALE_PRICE)
     return codes

@@ -1,3 +1,4 @@
+from datetime import datetime
 from typing import Literal
 from uuid import UUID
 
@@ -7,7 +8,7 @@ from ghalla.catalog.models import SellMode
 from ghalla.devices.records import DeviceRecord
 from ghalla.inventory.models import WasteReason
 from ghalla.sales.models import CashDirection, PaymentMethod
-from ghalla.schemas import Money, MoneySum, Name, Quantity, Schema, ShortText
+from ghalla.schemas import Instant, Money, MoneySum, Name, Quantity, QuantitySum, Schema, ShortText
 from ghalla.zatca.schemas import DocumentXml
 
 MAX_SALE_LINES = 300
@@ -101,3 +102,52 @@ class CashMovementRecord(DeviceRecord):
 class ShiftCloseRecord(DeviceRecord):
     type: Literal["shift_close"]
     payload: ShiftCloseData
+
+
+class IssuerResponse(Schema):
+    invoice_prefix: str
+    label: str
+    branch_name: str
+    public_keys: list[str]
+    """Base64 of the DER public key of each production certificate, as in QR tag 8."""
+    is_retired: bool
+
+
+class NumberLookup(Schema):
+    invoice_number: Name
+
+
+class QrLookup(Schema):
+    invoice_hash: Name
+    issued_at: Instant
+
+
+class RefundableLineResponse(SaleLineData):
+    returned_quantity: QuantitySum
+    """On the credit notes of other devices. The calling device adds its own, synced or not."""
+
+
+class RefundableSaleResponse(Schema):
+    id: UUID
+    invoice_number: str
+    discount: Money
+    lines: list[RefundableLineResponse]
+    payments: list[PaymentData]
+    refunding_device_label: str | None
+    """The other device on which the sale must be refunded, or null if the caller's can claim it."""
+
+
+class OrphanedShiftResponse(Schema):
+    id: UUID
+    device_label: str
+    cashier_name: str
+    opened_at: datetime
+
+
+class ShiftCloseRequest(Schema):
+    counted_cash: Money
+
+
+class CashCountResponse(Schema):
+    counted_cash: Money
+    expected_cash: MoneySum

@@ -71,3 +71,20 @@ export const payments = sqliteTable(
   },
   table => [primaryKey({ columns: [table.saleId, table.paymentIndex] })]
 );
+
+/** The store's other devices, so that one of their receipts can be identified offline. */
+export const issuers = sqliteTable('issuers', {
+  invoicePrefix: text().primaryKey(),
+  label: text().notNull(),
+  branchName: text().notNull(),
+  /** Base64 of the DER public key of each production certificate, as in QR tag 8. */
+  publicKeys: text({ mode: 'json' }).$type<string[]>().notNull(),
+  isRetired: integer({ mode: 'boolean' }).notNull(),
+});
+
+/** At most one row. */
+export const printerSettings = sqliteTable('printer_settings', {
+  id: integer().primaryKey(),
+  paperSize: text({ enum: ['58mm', '80mm', 'a4'] }).notNull(),
+  isAutoPrintEnabled: integer({ mode: 'boolean' }).notNull(),
+});

@@ -1,6 +1,28 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Schemas } from '@/shared/api/types';
+import type { Halalas } from '@/shared/utils/money';
+
+export interface ShiftTotals {
+  invoiceCount: number;
+  creditNoteCount: number;
+  /** Cash tendered minus change. */
+  cashSales: Halalas;
+  cardSales: Halalas;
+  cashRefunds: Halalas;
+  cardRefunds: Halalas;
+  /** The VAT of invoices minus that of credit notes. */
+  netVat: Halalas;
+  paidIn: Halalas;
+  paidOut: Halalas;
+}
+
+/** The figures of a shift at the time it was closed. */
+export interface ShiftClosing extends ShiftTotals {
+  closedBy: string;
+  countedCash: Halalas;
+  expectedCash: Halalas;
+}
 
 export const shifts = sqliteTable(
   'shifts',
@@ -10,8 +32,7 @@ export const shifts = sqliteTable(
     openedAt: integer().notNull(),
     openingCash: integer().notNull(),
     closedAt: integer(),
-    closedBy: text(),
-    countedCash: integer(),
+    closing: text({ mode: 'json' }).$type<ShiftClosing>(),
   },
   table => [index('shifts_closed_at').on(table.closedAt), index('shifts_cashier').on(table.cashierId, table.closedAt)]
 );
