@@ -16,3 +16,6 @@ verify_directory() {
 npx tsx dev/scripts/printRandomCarts.ts 500 1 >"$work_directory/carts.json"
 npm run sign-carts -- "$work_directory/carts.json" "$work_directory/sales"
 verify_directory "$work_directory/sales"
+
+npx tsx dev/scripts/signRandomRefunds.ts 100 1 "$work_directory/refunds"
+verify_directory "$work_directory/refunds"

@@ -1,6 +1,8 @@
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
+import { decodeQrTags } from '@/features/sales/services/receiptReference';
+
 export function readQrCode(png: Buffer): string | undefined {
   const { data, width, height } = PNG.sync.read(png);
   return jsQR(new Uint8ClampedArray(data), width, height)?.data;
@@ -8,10 +10,16 @@ export function readQrCode(png: Buffer): string | undefined {
 
 /** Returns the values of a ZATCA QR payload, keyed by tag. */
 export function parseQrTags(payload: string): Record<number, string> {
-  const bytes = Buffer.from(payload, 'base64');
-  const values: Record<number, string> = {};
-  for (let offset = 0; offset < bytes.length; offset += 2 + bytes[offset + 1]!) {
-    values[bytes[offset]!] = bytes.toString('utf8', offset + 2, offset + 2 + bytes[offset + 1]!);
+  return Object.fromEntries(Array.from(decodeQrTags(payload), ([tag, value]) => [tag, Buffer.from(value).toString()]));
+}
+
+/** Returns what a thermal print head of `dotCount` centred dots prints of `png`: black or white, and nothing beside it. */
+export function simulateThermalPrint(png: Buffer, dotCount: number): Buffer {
+  const image = PNG.sync.read(png);
+  for (let offset = 0; offset < image.data.length; offset += 4) {
+    const column = (offset / 4) % image.width;
+    const isBlack = image.data[offset]! < 128 && Math.abs(column - image.width / 2) <= dotCount / 2;
+    image.data.fill(isBlack ? 0 : 255, offset, offset + 3);
   }
-  return values;
+  return PNG.sync.write(image);
 }

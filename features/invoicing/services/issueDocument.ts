@@ -19,7 +19,11 @@ export function allocateInvoiceNumber(database: Database): string {
     throw new RuleError('auth.serverErrors.device_retired', `deviceId=${device.id} is retired`);
   const serial = getChain(database).lastInvoiceSerial + 1;
   updateChain(database, { lastInvoiceSerial: serial });
-  return `${device.invoicePrefix}-${String(serial).padStart(MIN_SERIAL_DIGITS, '0')}`;
+  return formatInvoiceNumber(device.invoicePrefix, serial);
+}
+
+export function formatInvoiceNumber(prefix: string, serial: number): string {
+  return `${prefix}-${String(serial).padStart(MIN_SERIAL_DIGITS, '0')}`;
 }
 
 /** Signs `content` at the end of the chain with the current seller data, stores it, and returns its XML. */

@@ -11,6 +11,7 @@ import type { Halalas } from '@/shared/utils/money';
 import { deleteCart, findCart } from '../repositories/cartRepository';
 import { findSale, insertSale, type Payment } from '../repositories/saleRepository';
 import { computeCartTotals, computeLineTotal } from './cartTotals';
+import { authorizeDiscounts } from './discountApproval';
 import { encodeSale } from './saleEncoding';
 import { convertToInvoiceContent } from './saleInvoiceContent';
 
@@ -31,6 +32,7 @@ export function completeSale(context: ServiceContext, { cartId, cashierId, payme
     const cart = requireValue(findCart(database, cartId), `cart ${cartId}`);
     const totals = computeCartTotals(cart);
     checkPayments(payments, totals.total);
+    const actor = authorizeDiscounts(database, cart, cashierId);
     const sale = {
       id: cart.id,
       type: 'invoice' as const,
@@ -44,12 +46,7 @@ export function completeSale(context: ServiceContext, { cartId, cashierId, payme
       ...totals,
     };
     const xml = issueDocument(context, sale.id, convertToInvoiceContent(sale));
-    const record = appendRecord(
-      context,
-      { actorId: cashierId, approvedBy: cart.approvedBy },
-      'sale',
-      encodeSale(sale, xml)
-    );
+    const record = appendRecord(context, actor, 'sale', encodeSale(sale, xml));
     insertSale(database, { ...sale, sequenceNumber: record.sequenceNumber });
     applyLocalMoves(
       context,

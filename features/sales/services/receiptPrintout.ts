@@ -3,7 +3,7 @@ import { findMember } from '@/features/auth/repositories/memberRepository';
 import { getStore } from '@/features/stores/repositories/storeRepository';
 import type { Database } from '@/shared/database/database';
 import type { Seller } from '@/shared/database/schema/invoicing';
-import { formatDateTime } from '@/shared/utils/dates';
+import { formatDateTime, type Instant } from '@/shared/utils/dates';
 import { formatMoney, type Halalas } from '@/shared/utils/money';
 import { formatQuantity } from '@/shared/utils/quantity';
 import { forceLeftToRight } from '@/shared/utils/text';
@@ -30,7 +30,7 @@ export function buildReceiptPrintout(database: Database, saleId: string): Printo
     storeName: { ar: seller.nameAr, en: seller.nameEn },
     headerLines: buildSellerLines(seller),
     sections: [
-      buildIdentityRows(sale),
+      buildIdentityRows(sale, document.issuedAt),
       [buildTextRow('sales.receipt.amountIncludesVat', '', 'caption'), ...sale.lines.map(buildLineRow)],
       [...buildTotalRows(sale), ...buildPaymentRows(sale, change)],
       [
@@ -57,7 +57,10 @@ function buildSellerLines(seller: Seller): string[][] {
   ];
 }
 
-function buildIdentityRows({ type, invoiceNumber, issuedAt, originalInvoiceNumber, reason }: Sale): PrintoutRow[] {
+function buildIdentityRows(
+  { type, invoiceNumber, originalInvoiceNumber, reason }: Sale,
+  issuedAt: Instant
+): PrintoutRow[] {
   const rows = [
     buildTextRow(`sales.receipt.numbers.${type}`, invoiceNumber, 'caption'),
     buildTextRow('sales.receipt.date', formatDateTime(issuedAt), 'caption'),

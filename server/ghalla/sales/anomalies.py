@@ -1,14 +1,17 @@
 """Checks that flag a signed sale for review. None refuses it: the customer holds the receipt."""
 
+from decimal import ROUND_CEILING, Decimal
+
 from sqlalchemy import select
 
-from ghalla.catalog.models import Product
+from ghalla.catalog.models import Product, SellMode
 from ghalla.catalog.prices import find_effective_prices
 from ghalla.devices.models import FlagCode
 from ghalla.devices.records import RecordContext
-from ghalla.money import ZERO, compute_vat, round_money
+from ghalla.money import HALALA, ZERO, compute_vat, round_money
 from ghalla.sales.models import Sale, SaleType, Shift
-from ghalla.sales.refunds import list_credit_notes, sum_returned_quantities
+from ghalla.sales.refunds import find_original_invoice, list_credit_notes, sum_returned_quantities
+from ghalla.stores.permissions import Permission
 
 
 def find_anomalies(context: RecordContext, sale: Sale) -> set[FlagCode]:
@@ -16,7 +19,29 @@ def find_anomalies(context: RecordContext, sale: Sale) -> set[FlagCode]:
     codes = _check_shift(context, sale) | check_lines(context, sale)
     if not _has_consistent_totals(sale):
         codes.add(FlagCode.TOTALS_MISMATCH)
+    if sale.type is SaleType.INVOICE and _has_unapproved_discount(context, sale):
+        codes.add(FlagCode.PERMISSION_DENIED)
     return codes
+
+
+def _has_unapproved_discount(context: RecordContext, sale: Sale) -> bool:
+    # An actor who may not sell at all has been flagged already.
+    if context.is_permitted(Permission.APPROVE) or not context.is_permitted(Permission.SELL):
+        return False
+    rate = Decimal(context.device.store.cashier_discount_limit_percent) / 100
+    gross_amounts = [line.total + line.discount for line in sale.lines]
+    limit = max(
+        round_money(sum(gross_amounts) * rate),
+        sum((round_money(amount * rate) for amount in gross_amounts), ZERO),
+    )
+    # Selling by amount books up to the price of one gram as a line discount.
+    rounding_allowance = sum(
+        (line.unit_price / 1000).quantize(HALALA, ROUND_CEILING)
+        for line in sale.lines
+        if line.sell_mode is SellMode.WEIGHT
+    )
+    discount = sale.discount + sum(line.discount for line in sale.lines)
+    return discount > limit + rounding_allowance
 
 
 def _has_consistent_totals(sale: Sale) -> bool:
@@ -34,11 +59,7 @@ def _has_consistent_totals(sale: Sale) -> bool:
 
 
 def _check_refund(context: RecordContext, credit_note: Sale) -> set[FlagCode]:
-    original = context.session.scalar(
-        select(Sale).filter_by(
-            id=credit_note.original_sale_id, store_id=credit_note.store_id, type=SaleType.INVOICE
-        )
-    )
+    original = find_original_invoice(context.session, credit_note)
     if original is None:
         return {FlagCode.MISSING_REFERENCE}
     credit_notes = list_credit_notes(context.session, original)

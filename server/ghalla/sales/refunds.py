@@ -7,7 +7,15 @@ from decimal import Decimal
 from sqlalchemy import select
 from sqlalchemy.orm import Session, selectinload
 
-from ghalla.sales.models import Sale
+from ghalla.sales.models import Sale, SaleType
+
+
+def find_original_invoice(session: Session, credit_note: Sale) -> Sale | None:
+    return session.scalar(
+        select(Sale).filter_by(
+            id=credit_note.original_sale_id, store_id=credit_note.store_id, type=SaleType.INVOICE
+        )
+    )
 
 
 def list_credit_notes(session: Session, invoice: Sale) -> Sequence[Sale]:

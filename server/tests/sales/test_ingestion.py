@@ -7,19 +7,10 @@ from sqlalchemy import select
 from ghalla.devices.models import FlagCode, RecordFlag
 from ghalla.inventory.models import StockLevel
 from ghalla.sales.models import Sale
+from ghalla.stores.models import Role
 from ghalla.zatca.models import Document
+from tests.sales.records import enroll_member, list_flag_codes
 from tests.support.device import build_product, build_sale_line
-
-
-@pytest.fixture
-def product(device):
-    device.open_shift()
-    return device.add_product()
-
-
-def list_flag_codes(shop):
-    """Every test here sells from a stock of zero, so that flag is left out."""
-    return {flag.code for flag in shop.list_rows(RecordFlag)} - {FlagCode.NEGATIVE_STOCK}
 
 
 def test_sale_is_stored_with_the_signed_totals(shop, device, product):
@@ -86,3 +77,27 @@ def test_document_signed_by_another_device_is_refused(shop, device, product):
     device.signer = shop.add_device().signer
     [result] = device.push_records(device.build_sale_record([build_sale_line(product)]))
     assert result["error"]["code"] == "unknown_certificate"
+
+
+def test_line_amounts_add_up_to_the_signed_totals(server, shop, device, product):
+    lines = [build_sale_line(product, "0.393")] * 3
+    device.apply_records(device.build_sale_record(lines, discount="0.02"))
+    with server.session_factory() as session:
+        sale = session.scalar(select(Sale).filter_by(store_id=shop.store_id))
+        amounts = [(str(line.cart_discount_share), str(line.net_amount)) for line in sale.lines]
+    assert amounts == [("0.01", "2.90"), ("0.00", "2.90"), ("0.01", "2.90")]
+
+
+@pytest.mark.parametrize(
+    ("discount", "is_approved", "expected_codes"),
+    [("0.85", False, set()), ("3.00", True, set()), ("3.00", False, {FlagCode.PERMISSION_DENIED})],
+)
+def test_discount_above_the_cashier_limit_needs_approval(
+    shop, device, product, discount, is_approved, expected_codes
+):
+    cashier_id = enroll_member(shop, device, Role.CASHIER).get_member_id()
+    approved_by = device.member_id if is_approved else None
+    device.sell_product(
+        product, "1.000", discount=discount, actor_id=cashier_id, approved_by=approved_by
+    )
+    assert list_flag_codes(shop) == expected_codes
