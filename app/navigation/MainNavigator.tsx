@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useEffect } from 'react';
 
 import { useMember } from '@/features/auth/hooks/useMember';
+import { usePriceExpiry } from '@/features/catalog/hooks/usePriceExpiry';
 import { useIsOnboarded } from '@/features/invoicing/hooks/useIsOnboarded';
 import { precomputeCurveTables } from '@/features/invoicing/services/signer';
 import { useIssuerRefresh } from '@/features/sales/hooks/useOtherDevices';
@@ -24,6 +25,7 @@ export function MainNavigator(): ReactNode {
   useEffect(() => precomputeCurveTables(context), [context]);
   useKeepAwakeDuringShift();
   useIssuerRefresh();
+  usePriceExpiry();
 
   return (
     <Stack.Navigator

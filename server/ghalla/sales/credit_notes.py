@@ -39,17 +39,14 @@ def ingest_credit_note(context: RecordContext, record: CreditNoteRecord) -> None
 def _return_stock(
     context: RecordContext, credit_note: Sale, waste_reason: WasteReason | None
 ) -> None:
-    """Wasted goods return and leave again, which moves their cost from sales to waste."""
-    costs = _compute_return_costs(context.session, credit_note)
+    """Wasted goods return and leave again at the average cost, which they must not change."""
+    costs = {} if waste_reason else _compute_return_costs(context.session, credit_note)
     moves = []
     for line in credit_note.lines:
         cost = costs.get(line.line_index)
         moves.append(NewMove(line.product_id, MoveType.RETURN, line.quantity, cost=cost))
         if waste_reason:
-            waste_cost = None if cost is None else -cost
-            moves.append(
-                NewMove(line.product_id, MoveType.WASTE, -line.quantity, waste_reason, waste_cost)
-            )
+            moves.append(NewMove(line.product_id, MoveType.WASTE, -line.quantity, waste_reason))
     source = MoveSource(
         context.device.store, credit_note.branch_id, credit_note.id, credit_note.occurred_at
     )
@@ -71,7 +68,7 @@ def _compute_return_costs(session: Session, credit_note: Sale) -> dict[int, Deci
         sold_quantity, sold_cost = sold_totals.get(line.product_id, (ZERO, ZERO))
         earlier_quantity = returned_quantities[line.product_id]
         remaining_quantity = sold_quantity - earlier_quantity - line.quantity
-        if remaining_quantity >= 0:
+        if sold_cost and remaining_quantity >= 0:
             weights = [earlier_quantity, line.quantity, remaining_quantity]
             _, costs[line.line_index], _ = allocate_amount(sold_cost, weights)
         returned_quantities[line.product_id] += line.quantity

@@ -191,6 +191,14 @@ CREATE TABLE `suppliers` (
 	`updated_at` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `issuers` (
+	`invoice_prefix` text PRIMARY KEY NOT NULL,
+	`label` text NOT NULL,
+	`branch_name` text NOT NULL,
+	`public_keys` text NOT NULL,
+	`is_retired` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `payments` (
 	`sale_id` text NOT NULL,
 	`payment_index` integer NOT NULL,
@@ -200,6 +208,12 @@ CREATE TABLE `payments` (
 	`card_reference` text,
 	PRIMARY KEY(`sale_id`, `payment_index`),
 	FOREIGN KEY (`sale_id`) REFERENCES `sales`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `printer_settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`paper_size` text NOT NULL,
+	`is_auto_print_enabled` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `sale_lines` (
@@ -258,8 +272,7 @@ CREATE TABLE `shifts` (
 	`opened_at` integer NOT NULL,
 	`opening_cash` integer NOT NULL,
 	`closed_at` integer,
-	`closed_by` text,
-	`counted_cash` integer
+	`closing` text
 );
 --> statement-breakpoint
 CREATE INDEX `shifts_closed_at` ON `shifts` (`closed_at`);--> statement-breakpoint
