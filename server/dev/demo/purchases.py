@@ -6,7 +6,6 @@ from decimal import Decimal
 from math import ceil
 from uuid import uuid4
 
-from ghalla.purchasing.amounts import update_amounts
 from sqlalchemy.orm import Session
 
 from dev.demo.branch import DemoBranch
@@ -16,6 +15,7 @@ from ghalla.clock import get_current_time
 from ghalla.inventory.costing import Move
 from ghalla.inventory.models import MoveType
 from ghalla.money import round_money
+from ghalla.purchasing.amounts import update_amounts
 from ghalla.purchasing.models import Purchase, PurchaseLine, PurchaseStatus, Supplier, VatMode
 
 # Name, phone, notes, VAT mode, and a product whose category it supplies. The first has the rest.

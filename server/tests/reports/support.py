@@ -1,5 +1,7 @@
 from datetime import datetime
 
+from lxml import etree
+
 from ghalla.clock import SAUDI_TIME_ZONE, get_current_time
 from ghalla.stores.models import Store
 from ghalla.stores.versioning import lock_store
@@ -28,3 +30,8 @@ def set_business_day_start(shop, hour):
     with shop.server.session_factory.begin() as session:
         lock_store(session, shop.store_id)
         session.get(Store, shop.store_id).business_day_start_hour = hour
+
+
+def read_xml_field(xml, name):
+    """Return the text of the first element whose local name is name."""
+    return etree.fromstring(xml).findtext(f".//{{*}}{name}")
