@@ -1,10 +1,11 @@
 import type { RouteTable } from '@/shared/navigation/routes';
 
 import { PaymentScreen } from './screens/PaymentScreen';
+import type { PaymentMode } from './services/settlement';
 
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
-    Payment: undefined;
+    Payment: { mode: PaymentMode };
   }
 }
 

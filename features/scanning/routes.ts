@@ -1,9 +1,13 @@
 import type { RouteTable } from '@/shared/navigation/routes';
 
+import { LabelLayoutsScreen } from './screens/LabelLayoutsScreen';
+
 declare module '@/shared/navigation/routes' {
   interface RouteParams {
     LabelLayouts: undefined;
   }
 }
 
-export const scanningRoutes: RouteTable = {};
+export const scanningRoutes: RouteTable = {
+  LabelLayouts: { screen: LabelLayoutsScreen, role: 'owner' },
+};

@@ -23,7 +23,10 @@ export function Sheet({ onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    // With no keyboard on screen, dismissing would only blur the scanner input, possibly in the middle of a code.
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();

@@ -1,8 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useDevice } from '@/features/auth/hooks/useDevice';
 import { useMember } from '@/features/auth/hooks/useMember';
-import { useProducts } from '@/features/catalog/hooks/useCatalog';
 import { useIsOnboarded } from '@/features/invoicing/hooks/useIsOnboarded';
 import { useOpenShift } from '@/features/shifts/hooks/useOpenShift';
 import { canUseShift } from '@/features/shifts/services/shiftAccess';
@@ -10,6 +10,11 @@ import { AppButton } from '@/shared/components/AppButton';
 import { EmptyState } from '@/shared/components/EmptyState';
 import { useStackNavigation } from '@/shared/navigation/routes';
 import { hasRole } from '@/shared/session/roles';
+import { products } from '@/shared/database/schema/catalog';
+import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
+
+import { hasActiveProduct } from '../repositories/catalogPresence';
+import { CheckoutHeader } from './CheckoutHeader';
 
 /** Renders `children` once the member can sell, and otherwise the next step towards that. */
 export function CheckoutPrerequisites({ children }: { children: ReactNode }): ReactNode {
@@ -17,40 +22,60 @@ export function CheckoutPrerequisites({ children }: { children: ReactNode }): Re
   const navigation = useStackNavigation();
   const member = useMember();
   const isOnboarded = useIsOnboarded();
-  const hasProducts = useProducts().length > 0;
+  const isRetired = useDevice().retiredAt !== null;
+  const hasProducts = useLiveQuery([products], hasActiveProduct);
   const shift = useOpenShift();
   const isManager = hasRole(member, 'manager');
   const managerHint = isManager ? undefined : t('checkout.askManager');
 
+  if (isRetired) {
+    return (
+      <BlockedState
+        tone="error"
+        icon="cellphone-off"
+        title={t('auth.serverErrors.device_retired')}
+        message={t('checkout.retiredHint')}
+      />
+    );
+  }
   if (!isOnboarded) {
     return (
-      <EmptyState icon="shield-key-outline" title={t('onboarding.errors.notOnboarded')} message={managerHint}>
+      <BlockedState icon="shield-key-outline" title={t('onboarding.errors.notOnboarded')} message={managerHint}>
         {isManager && (
           <AppButton label={t('onboarding.title')} onPress={() => navigation.navigate('DeviceOnboarding')} />
         )}
-      </EmptyState>
+      </BlockedState>
     );
   }
   if (!hasProducts) {
     return (
-      <EmptyState icon="tag-plus-outline" title={t('catalog.empty')} message={managerHint}>
+      <BlockedState icon="tag-plus-outline" title={t('checkout.noProducts')} message={managerHint}>
         {isManager && (
           <AppButton
             label={t('checkout.addFirstProduct')}
             onPress={() => navigation.navigate('Tabs', { screen: 'Products' })}
           />
         )}
-      </EmptyState>
+      </BlockedState>
     );
   }
   if (!shift) {
     return (
-      <EmptyState icon="cash-register" title={t('shifts.errors.notOpen')}>
+      <BlockedState icon="cash-register" title={t('shifts.errors.notOpen')}>
         <AppButton label={t('shifts.open.title')} onPress={() => navigation.navigate('OpenShift')} />
-      </EmptyState>
+      </BlockedState>
     );
   }
   if (!canUseShift(member, shift))
-    return <EmptyState tone="warning" icon="account-lock-outline" title={t('shifts.errors.otherCashier')} />;
+    return <BlockedState tone="warning" icon="account-lock-outline" title={t('shifts.errors.otherCashier')} />;
   return children;
+}
+
+function BlockedState(props: ComponentProps<typeof EmptyState>): ReactNode {
+  return (
+    <>
+      <CheckoutHeader />
+      <EmptyState {...props} />
+    </>
+  );
 }

@@ -4,30 +4,36 @@ import { StyleSheet, View } from 'react-native';
 
 import { ProductImage } from '@/features/catalog/components/ProductImage';
 import type { Product } from '@/features/catalog/repositories/productRepository';
+import { useCartQuantity } from '@/features/sales/hooks/useCart';
 import { AppText } from '@/shared/components/AppText';
 import { Touchable } from '@/shared/components/Touchable';
 import { useLanguage } from '@/shared/hooks/useLanguage';
 import { getPrimaryName, getSecondaryName } from '@/shared/locales/names';
 import { colors, radius, sizes, spacing } from '@/shared/theme/tokens';
 import { formatMoney } from '@/shared/utils/money';
-import { formatQuantity, type Thousandths } from '@/shared/utils/quantity';
+import { formatQuantity } from '@/shared/utils/quantity';
 
-interface ProductTileProps {
-  product: Product;
-  cartQuantity: Thousandths;
+export interface TileHandlers {
   onSelect: (product: Product) => void;
+  onLongPress: (product: Product) => void;
 }
 
-export const ProductTile = memo(function ProductTile({ product, cartQuantity, onSelect }: ProductTileProps): ReactNode {
+type ProductTileProps = TileHandlers & { product: Product };
+
+export const ProductTile = memo(function ProductTile({ product, onSelect, onLongPress }: ProductTileProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const cartQuantity = useCartQuantity(product.id);
+  const quantity = formatQuantity(cartQuantity, product.sellMode);
   const name = getPrimaryName(product, language);
   const price = formatMoney(product.price);
   const unit = t(`common.units.${product.sellMode}`);
   return (
     <Touchable
       aria-label={`${name}, ${price} / ${unit}`}
+      accessibilityHint={cartQuantity > 0 ? t('checkout.cart.quantityInCart', { quantity }) : undefined}
       onPress={() => onSelect(product)}
+      onLongPress={() => onLongPress(product)}
       style={[styles.tile, cartQuantity > 0 && styles.inCart]}
     >
       <ProductImage product={product} size={sizes.touchTarget} />
@@ -46,7 +52,7 @@ export const ProductTile = memo(function ProductTile({ product, cartQuantity, on
       {cartQuantity > 0 && (
         <View style={styles.badge}>
           <AppText variant="captionStrong" color="onPrimary">
-            {formatQuantity(cartQuantity, product.sellMode)}
+            {quantity}
           </AppText>
         </View>
       )}

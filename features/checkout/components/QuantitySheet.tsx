@@ -1,66 +1,100 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ProductImage } from '@/features/catalog/components/ProductImage';
 import type { Product } from '@/features/catalog/repositories/productRepository';
+import type { LineQuantity } from '@/features/sales/services/cartLines';
+import { computeLineTotal } from '@/features/sales/services/cartTotals';
 import { AppButton } from '@/shared/components/AppButton';
 import { AppText } from '@/shared/components/AppText';
 import { Keypad } from '@/shared/components/Keypad';
+import { RadioChips } from '@/shared/components/RadioChips';
 import { Sheet } from '@/shared/components/Sheet';
-import { useKeypadText } from '@/shared/hooks/useKeypadText';
 import { useLanguage } from '@/shared/hooks/useLanguage';
 import { getPrimaryName } from '@/shared/locales/names';
 import { layout } from '@/shared/theme/layout';
-import { UNIT_FORMAT, WEIGHT_FORMAT } from '@/shared/utils/keypadInput';
-import { formatMoney, multiplyPrice } from '@/shared/utils/money';
-import { formatQuantity, parseQuantity, type Thousandths } from '@/shared/utils/quantity';
-import { forceLeftToRight } from '@/shared/utils/text';
+import { formatMoney } from '@/shared/utils/money';
+import type { Thousandths } from '@/shared/utils/quantity';
+
+import { useQuantityEntry } from '../hooks/useQuantityEntry';
+import { isImplausibleWeight } from '../services/quantityEntry';
+import { ImplausibleWeightDialog } from './ImplausibleWeightDialog';
+import { QuantityDisplay } from './QuantityDisplay';
+import { QuantityPresets } from './QuantityPresets';
 
 interface QuantitySheetProps {
   product: Pick<Product, 'nameAr' | 'nameEn' | 'sellMode' | 'price'>;
   /** Set when a cart line is being edited. */
   initialQuantity?: Thousandths;
-  onSubmit: (quantity: Thousandths) => void;
+  /** Further controls, shown above the figure. */
+  children?: ReactNode;
+  onSubmit: (quantity: LineQuantity) => void;
   onClose: () => void;
 }
 
-export function QuantitySheet({ product, initialQuantity, onSubmit, onClose }: QuantitySheetProps): ReactNode {
+export function QuantitySheet({
+  product,
+  initialQuantity,
+  children,
+  onSubmit,
+  onClose,
+}: QuantitySheetProps): ReactNode {
   const { t } = useTranslation();
   const { sellMode, price } = product;
-  const entry = useKeypadText(
-    sellMode === 'weight' ? WEIGHT_FORMAT : UNIT_FORMAT,
-    initialQuantity ? formatQuantity(initialQuantity, sellMode) : ''
-  );
-  const quantity = parseQuantity(entry.text) ?? 0;
   const name = getPrimaryName(product, useLanguage());
-  const unit = t(`common.units.${sellMode}`);
+  const entry = useQuantityEntry(product, initialQuantity);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { quantity, roundingDiscount = 0 } = entry.result;
+  const amount = formatMoney(computeLineTotal({ unitPrice: price, quantity, discount: roundingDiscount }));
+  const isWeighed = sellMode === 'weight';
+  const needsConfirmation = isWeighed && isImplausibleWeight(quantity) && quantity !== initialQuantity;
+
   return (
-    <Sheet onClose={onClose}>
-      <View style={layout.row}>
-        <ProductImage product={product} />
-        <View style={layout.fill}>
-          <AppText role="heading" variant="title" numberOfLines={1}>
-            {name}
-          </AppText>
-          <AppText variant="caption" color="textSecondary">
-            {formatMoney(price)} / {unit}
-          </AppText>
+    <>
+      <Sheet onClose={onClose}>
+        <View style={layout.row}>
+          <ProductImage product={product} />
+          <View style={layout.fill}>
+            <AppText role="heading" variant="subtitle" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText variant="caption" color="textSecondary">
+              {formatMoney(price)} / {t(`common.units.${sellMode}`)}
+            </AppText>
+          </View>
+          {isWeighed && price > 0 && (
+            <RadioChips
+              values={['weight', 'amount']}
+              selectedValue={entry.mode === 'amount' ? 'amount' : 'weight'}
+              formatValue={mode => t(`checkout.quantity.${mode}`)}
+              onSelect={mode => entry.setMode(mode)}
+            />
+          )}
         </View>
-      </View>
-      <View style={[layout.row, layout.centered]}>
-        <AppText variant="display" color={entry.text ? 'text' : 'textSecondary'}>
-          {forceLeftToRight(entry.text || formatQuantity(0, sellMode))}
-        </AppText>
-        <AppText color="textSecondary">{unit}</AppText>
-      </View>
-      <Keypad onKeyPress={entry.pressKey} hasDecimalPoint={sellMode === 'weight'} />
-      <AppButton
-        label={t(initialQuantity ? 'common.save' : 'common.add')}
-        detail={t('common.amount', { amount: formatMoney(multiplyPrice(price, quantity)) })}
-        disabled={quantity === 0}
-        onPress={() => onSubmit(quantity)}
-      />
-    </Sheet>
+        {children}
+        <QuantityDisplay entry={entry} />
+        <QuantityPresets entry={entry} onSubmit={onSubmit} />
+        <Keypad onKeyPress={entry.field.pressKey} hasDecimalPoint={isWeighed} />
+        {entry.mode === 'tare' ? (
+          <AppButton label={t('checkout.quantity.setTare')} onPress={() => entry.setMode('weight')} />
+        ) : (
+          <AppButton
+            label={t(initialQuantity ? 'common.save' : 'common.add')}
+            detail={t('common.amount', { amount })}
+            disabled={quantity === 0}
+            onPress={() => (needsConfirmation ? setIsConfirming(true) : onSubmit(entry.result))}
+          />
+        )}
+      </Sheet>
+      {isConfirming && (
+        <ImplausibleWeightDialog
+          entry={entry}
+          amount={amount}
+          onConfirm={() => onSubmit(entry.result)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
   );
 }
