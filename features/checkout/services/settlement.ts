@@ -20,7 +20,7 @@ export interface Settlement {
   payments?: Payment[];
 }
 
-const NOTE_VALUES: Halalas[] = [5_00, 10_00, 50_00, 100_00, 200_00, 500_00];
+const NOTE_VALUES: Halalas[] = [5_00, 10_00, 50_00, 100_00, 500_00];
 const MAX_SUGGESTIONS = 4;
 
 export function computeSettlement(total: Halalas, entry: PaymentEntry): Settlement {
@@ -34,12 +34,10 @@ export function computeSettlement(total: Halalas, entry: PaymentEntry): Settleme
   return { remaining: 0, change: tendered - cashDue, payments: buildPayments(cashDue, entry) };
 }
 
-/** The amounts above `total` that a customer is likeliest to hand over: the nearest ones, and the largest note. */
+/** The next multiples of the common notes above `total`, in ascending order. */
 export function suggestCashAmounts(total: Halalas): Halalas[] {
-  const amounts = [...new Set(NOTE_VALUES.map(note => Math.ceil(total / note) * note))]
-    .filter(amount => amount > total)
-    .sort((first, second) => first - second);
-  return amounts.filter((_amount, index) => index < MAX_SUGGESTIONS - 1 || index === amounts.length - 1);
+  const amounts = new Set(NOTE_VALUES.map(note => Math.ceil(total / note) * note));
+  return [...amounts].filter(amount => amount > total).slice(0, MAX_SUGGESTIONS);
 }
 
 function buildPayments(cashDue: Halalas, { tendered, cardAmount, cardReference }: PaymentEntry): Payment[] {
