@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDevice } from '@/features/auth/hooks/useDevice';
 import { useMember } from '@/features/auth/hooks/useMember';
 import { useIsOnboarded } from '@/features/invoicing/hooks/useIsOnboarded';
 import { useOpenShift } from '@/features/shifts/hooks/useOpenShift';
@@ -22,22 +21,11 @@ export function CheckoutPrerequisites({ children }: { children: ReactNode }): Re
   const navigation = useStackNavigation();
   const member = useMember();
   const isOnboarded = useIsOnboarded();
-  const isRetired = useDevice().retiredAt !== null;
   const hasProducts = useLiveQuery([products], hasActiveProduct);
   const shift = useOpenShift();
   const isManager = hasRole(member, 'manager');
   const managerHint = isManager ? undefined : t('checkout.askManager');
 
-  if (isRetired) {
-    return (
-      <BlockedState
-        tone="error"
-        icon="cellphone-off"
-        title={t('auth.serverErrors.device_retired')}
-        message={t('checkout.retiredHint')}
-      />
-    );
-  }
   if (!isOnboarded) {
     return (
       <BlockedState icon="shield-key-outline" title={t('onboarding.errors.notOnboarded')} message={managerHint}>

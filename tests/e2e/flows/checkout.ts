@@ -17,3 +17,27 @@ export async function payExactCash(app: AppPage): Promise<void> {
   await app.pressControl(app.t('checkout.pay'));
   await app.pressControl(app.t('common.confirm'));
 }
+
+/** Types `code` and Enter into whatever has the focus, as a keyboard-type scanner does. */
+export async function scanCode({ page }: AppPage, code: string): Promise<void> {
+  await page.locator('input:focus').waitFor();
+  await page.keyboard.type(`${code}\n`);
+}
+
+/** Goes from the grid to the payment screen and enters both amounts, without confirming. */
+export async function enterSplitPayment(app: AppPage, cashAmount: string, cardAmount: string): Promise<void> {
+  await app.pressControl(app.t('checkout.pay'));
+  await app.pressControl(app.t('checkout.split'));
+  await app.pressKeys(cashAmount);
+  await app.pressControl(`${app.t('common.paymentMethods.card')}: 0.00`);
+  await app.pressKeys(cardAmount);
+}
+
+export async function openLabelLayouts(app: AppPage): Promise<void> {
+  await app.pressControl(app.t('common.tabs.more'));
+  await app.pressControl(new RegExp(`^${app.t('scanning.layouts.title')}`));
+}
+
+export async function openLayoutSheet(app: AppPage, prefix: string): Promise<void> {
+  await app.pressControl(new RegExp(`^${app.t('scanning.layouts.prefixTitle', { prefix })}, `));
+}
