@@ -28,6 +28,7 @@ beforeEach(async () => {
     nameEn: 'Herbs',
     sortOrder: 0,
     isDeleted: false,
+    updatedAt: 0,
   };
   device.database.insert(categories).values(herbs).run();
   tomatoesId = addProduct(device, { plu: '00123' }).id;
