@@ -33,6 +33,7 @@ export const ACTION_TONES: Record<Schemas['AuditAction'], Tone> = {
   device_renamed: 'neutral',
   device_retired: 'error',
   clock_warning: 'warning',
+  clock_confirmed: 'warning',
 };
 
 interface AuditEntryCardProps {
@@ -56,7 +57,7 @@ export function AuditEntryCard({ entry, namesById }: AuditEntryCardProps): React
           </AppText>
         </View>
         {entry.subject ? <AppText variant="bodyStrong">{entry.subject}</AppText> : null}
-        {describeAuditDetails(t, entry.details).map(line => (
+        {describeAuditDetails(t, entry).map(line => (
           <AppText key={line}>{line}</AppText>
         ))}
         {entry.approved_by && (

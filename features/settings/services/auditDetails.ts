@@ -8,7 +8,7 @@ import { decodeMoney, formatMoney } from '@/shared/utils/money';
 
 import { isolateText } from './labels';
 
-type AuditDetails = Schemas['AuditEntryResponse']['details'];
+type AuditEntry = Schemas['AuditEntryResponse'];
 
 const FIELD_LABELS: Record<string, TranslationKey> = {
   name: 'settings.staff.name',
@@ -44,18 +44,26 @@ export function formatHour(hour: number | string): string {
   return `${String(hour).padStart(2, '0')}:00`;
 }
 
-export function describeAuditDetails(t: TFunction, details: AuditDetails): string[] {
-  const { amount, reason, status } = details;
+export function describeAuditDetails(
+  t: TFunction,
+  { action, details }: Pick<AuditEntry, 'action' | 'details'>
+): string[] {
+  const { amount, reason, old_value = '', new_value = '' } = details;
+  if (action === 'clock_warning' || action === 'clock_confirmed') {
+    return [
+      t('settings.audit.deviceTime', { time: isolateText(new_value) }),
+      t('settings.audit.referenceTime', { time: isolateText(old_value) }),
+    ];
+  }
   const lines = [
     describeChange(t, details),
     amount && t('common.amount', { amount: formatMoney(decodeMoney(amount)) }),
     reason && t('settings.audit.reason', { reason: isolateText(reason) }),
-    status === 'confirmed' ? t('settings.audit.timeConfirmed') : undefined,
   ];
   return lines.filter((line): line is string => Boolean(line));
 }
 
-function describeChange(t: TFunction, { field = '', old_value, new_value }: AuditDetails): string {
+function describeChange(t: TFunction, { field = '', old_value, new_value }: AuditEntry['details']): string {
   const labelKey = FIELD_LABELS[field];
   const label = labelKey ? translateKey(t, labelKey) : '';
   if (!old_value && !new_value) return label;

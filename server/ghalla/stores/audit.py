@@ -33,6 +33,7 @@ class AuditAction(StrEnum):
     DEVICE_RETIRED = "device_retired"
     INVOICE_RESUBMITTED = "invoice_resubmitted"
     CLOCK_WARNING = "clock_warning"
+    CLOCK_CONFIRMED = "clock_confirmed"
 
 
 class AuditEntry(StoreRow):

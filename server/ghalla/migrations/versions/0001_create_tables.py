@@ -149,6 +149,7 @@ def upgrade() -> None:
                 "device_retired",
                 "invoice_resubmitted",
                 "clock_warning",
+                "clock_confirmed",
                 name="auditaction",
                 native_enum=False,
                 length=32,
