@@ -45,7 +45,7 @@ export function TextField({ label, hint, errorText, isLeftToRight = false, ...pr
         aria-label={label}
         error={Boolean(errorText)}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[styles.input, !props.multiline && styles.singleLine]}
+        style={[styles.input, !props.multiline && styles.singleLine, props.editable === false && styles.readOnly]}
         outlineStyle={styles.outline}
         contentStyle={[styles.content, isLeftToRight && styles.leftToRight]}
         {...props}
@@ -57,6 +57,7 @@ export function TextField({ label, hint, errorText, isLeftToRight = false, ...pr
 const styles = StyleSheet.create({
   frame: { gap: spacing.xs },
   input: { backgroundColor: colors.surface },
+  readOnly: { backgroundColor: colors.surfaceMuted },
   singleLine: { height: sizes.touchTarget },
   outline: { borderRadius: radius.sm },
   content: { textAlign: 'start' },

@@ -26,3 +26,8 @@ export function forceLeftToRight(text: string): string {
 export function formatSign(numberText: string): string {
   return numberText.replace(/^-/, `${LEFT_TO_RIGHT_MARK}−`);
 }
+
+/** Keeps user text in either script from reordering the text and numbers around it. */
+export function isolateText(text: string): string {
+  return `\u2068${text}\u2069`;
+}
