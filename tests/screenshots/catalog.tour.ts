@@ -63,6 +63,7 @@ test('catalog of a new store', async ({ app, openApp }) => {
   await app.pressKeys('12');
   await captureScreen(app, 'catalog-starter-prices');
   await app.pressControl(t('catalog.starter.add', { count: 2 }));
+  await app.getByText(t('catalog.starter.added', { count: 2 })).waitFor({ state: 'hidden' });
 
   await changePrice(app, TOMATOES, '9');
   await openPriceSheet(app, { ...TOMATOES, price: '9.00' });

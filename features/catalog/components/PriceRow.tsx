@@ -66,7 +66,7 @@ export function PriceRow({
 const styles = StyleSheet.create({
   priceBox: {
     minWidth: PRICE_BOX_WIDTH,
-    minHeight: sizes.touchTarget,
+    minHeight: sizes.largeTouchTarget,
     paddingHorizontal: spacing.sm,
     borderRadius: radius.sm,
     borderWidth: sizes.activeBorder,

@@ -1,5 +1,6 @@
 import type { Schemas } from '@/shared/api/types';
 import { decodeInstant, decodeOptionalInstant, encodeInstant } from '@/shared/utils/dates';
+import { requireValue } from '@/shared/utils/errors';
 import { decodeMoney, encodeMoney } from '@/shared/utils/money';
 import { decodeQuantity, encodeQuantity } from '@/shared/utils/quantity';
 
@@ -8,7 +9,8 @@ import type { PriceChange } from '../repositories/priceChangeRepository';
 import type { ScopedPrice } from '../repositories/priceRepository';
 import type { Product } from '../repositories/productRepository';
 
-export function encodeProduct(product: Product): Schemas['ProductData'] {
+/** `product.price` is not sent, because it can be this branch's override of `storePrice`. */
+export function encodeProduct(product: Product, storePrice: ScopedPrice): Schemas['ProductData'] {
   return {
     id: product.id,
     category_id: product.categoryId,
@@ -17,7 +19,8 @@ export function encodeProduct(product: Product): Schemas['ProductData'] {
     name_en: product.nameEn,
     aliases: product.aliases,
     sell_mode: product.sellMode,
-    price: encodeMoney(product.price),
+    price: encodeMoney(requireValue(storePrice.price, `the store price of product ${product.id}`)),
+    price_updated_at: encodeInstant(storePrice.updatedAt),
     barcode: product.barcode,
     plu: product.plu,
     image_key: product.imageKey,

@@ -55,11 +55,8 @@ export function updateProduct(
 function writeProduct(context: ServiceContext, actor: Actor, fields: Product): Product {
   const { database } = context;
   const product = { ...fields, plu: fields.plu && normalizePlu(fields.plu) };
-  const storePrice = requireValue(
-    findScopedPrice(database, product.id, 'store')?.price,
-    `the price of product ${product.id}`
-  );
+  const storePrice = requireValue(findScopedPrice(database, product.id, 'store'), `the price of product ${product.id}`);
   upsertProducts(database, [product]);
-  appendRecord(context, actor, 'product', encodeProduct({ ...product, price: storePrice }));
+  appendRecord(context, actor, 'product', encodeProduct(product, storePrice));
   return product;
 }

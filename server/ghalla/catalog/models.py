@@ -73,7 +73,8 @@ class BranchPrice(Versioned, StoreRow):
     __table_args__ = (Index(None, "branch_id", "version"),)
 
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"), primary_key=True)
-    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), primary_key=True)
+    # No foreign key: after a restore, a price can be replayed before its product.
+    product_id: Mapped[UUID] = mapped_column(primary_key=True)
     scope: Mapped[PriceScope] = mapped_column(primary_key=True)
     price: Mapped[Decimal | None] = mapped_column(Numeric(10, 2))
     """None once the override is removed."""
@@ -83,10 +84,14 @@ class BranchPrice(Versioned, StoreRow):
 
 class PriceChange(Versioned, StoreRow):
     __tablename__ = "price_changes"
-    __table_args__ = (Index(None, "store_id", "version"), Index(None, "store_id", "changed_at"))
+    __table_args__ = (
+        Index(None, "store_id", "version"),
+        Index(None, "store_id", "changed_at"),
+        Index(None, "product_id", "changed_at"),
+    )
 
     id: Mapped[IdColumn]
-    product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"))
+    product_id: Mapped[UUID]
     scope: Mapped[PriceScope] = mapped_column(default=PriceScope.STORE)
     branch_id: Mapped[UUID | None] = mapped_column(ForeignKey("branches.id"))
     """None for a change of the store price."""

@@ -40,13 +40,13 @@ def find_effective_prices(
 
 def change_price(context: RecordContext, record: PriceChangeRecord) -> None:
     change, edited_at = record.payload, get_edit_time(record)
-    product = context.get_row(Product, change.product_id)
-    _add_history_entry(context, product, change, edited_at)
+    product = context.find_row(Product, change.product_id)
+    _add_history_entry(context, product.name_ar if product else "", change, edited_at)
     if change.scope is not PriceScope.STORE:
         _save_branch_price(context, change, edited_at)
-    elif product.price_updated_at > edited_at:
+    elif product and product.price_updated_at > edited_at:
         context.mark_superseded(product)
-    else:
+    elif product:
         product.price = change.new_price
         product.price_updated_at = edited_at
 
@@ -75,11 +75,11 @@ def _save_branch_price(
 
 
 def _add_history_entry(
-    context: RecordContext, product: Product, change: PriceChangeData, edited_at: datetime
+    context: RecordContext, product_name: str, change: PriceChangeData, edited_at: datetime
 ) -> None:
     context.session.add(
         PriceChange(
-            store_id=product.store_id,
+            store_id=context.device.store_id,
             branch_id=None if change.scope is PriceScope.STORE else context.device.branch_id,
             member_id=context.record.actor_id,
             changed_at=edited_at,
@@ -88,7 +88,7 @@ def _add_history_entry(
     )
     context.add_audit_entry(
         AuditAction.PRICE_CHANGED,
-        product.name_ar,
+        product_name,
         old_value=f"{change.old_price:.2f}",
         new_value=f"{change.new_price:.2f}",
     )

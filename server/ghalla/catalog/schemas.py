@@ -44,6 +44,7 @@ class ProductData(CatalogEdit):
     sell_mode: SellMode
     price: Money
     """In a product record, read only for a new product. A price record changes it afterwards."""
+    price_updated_at: Instant | None = None
     barcode: Barcode | None
     plu: Plu | None
     image_key: ShortText | None

@@ -1,5 +1,6 @@
 from datetime import timedelta
 from decimal import Decimal
+from itertools import permutations
 from uuid import UUID, uuid4
 
 import pytest
@@ -7,6 +8,7 @@ import pytest
 from ghalla.catalog.models import PriceChange, Product
 from ghalla.catalog.prices import find_effective_prices
 from ghalla.clock import get_current_time
+from tests.support.device import build_product
 
 HOUR = timedelta(hours=1)
 
@@ -132,3 +134,15 @@ def test_pull_omits_history_older_than_90_days(device, product):
     )
     changes = device.pull_page()["changes"]["catalog"]["price_changes"]
     assert [change["new_price"] for change in changes] == ["2.00"]
+
+
+@pytest.mark.parametrize("order", list(permutations(range(3))))
+def test_price_does_not_depend_on_the_replay_order(shop, device, order):
+    product = build_product(price="6.00", price_updated_at=get_current_time().isoformat())
+    records = [
+        device.build_record("product", product),
+        build_price_record(device, product, "7.50"),
+        device.build_record("product", product | {"name_en": "Renamed"}),
+    ]
+    device.push_records(*(records[index] for index in order))
+    assert find_price(shop, product) == Decimal("7.50")

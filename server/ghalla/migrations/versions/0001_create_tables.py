@@ -371,9 +371,6 @@ def upgrade() -> None:
             ["branch_id"], ["branches.id"], name=op.f("fk_branch_prices_branch_id")
         ),
         sa.ForeignKeyConstraint(
-            ["product_id"], ["products.id"], name=op.f("fk_branch_prices_product_id")
-        ),
-        sa.ForeignKeyConstraint(
             ["store_id"], ["stores.id"], name=op.f("fk_branch_prices_store_id")
         ),
         sa.PrimaryKeyConstraint("branch_id", "product_id", "scope", name=op.f("pk_branch_prices")),
@@ -454,12 +451,15 @@ def upgrade() -> None:
             ["member_id"], ["members.id"], name=op.f("fk_price_changes_member_id")
         ),
         sa.ForeignKeyConstraint(
-            ["product_id"], ["products.id"], name=op.f("fk_price_changes_product_id")
-        ),
-        sa.ForeignKeyConstraint(
             ["store_id"], ["stores.id"], name=op.f("fk_price_changes_store_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_price_changes")),
+    )
+    op.create_index(
+        op.f("ix_price_changes_product_id_changed_at"),
+        "price_changes",
+        ["product_id", "changed_at"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_price_changes_store_id_changed_at"),
