@@ -5,6 +5,7 @@ import { CategoriesScreen } from './screens/CategoriesScreen';
 import { DuplicateCodesScreen } from './screens/DuplicateCodesScreen';
 import { PriceHistoryScreen } from './screens/PriceHistoryScreen';
 import { ProductFormScreen } from './screens/ProductFormScreen';
+import { ProductImportScreen } from './screens/ProductImportScreen';
 import { QuickKeyOrderScreen } from './screens/QuickKeyOrderScreen';
 import { StarterCatalogScreen } from './screens/StarterCatalogScreen';
 
@@ -27,6 +28,7 @@ export const catalogRoutes: RouteTable = {
   DuplicateCodes: { screen: DuplicateCodesScreen, role: 'manager' },
   PriceHistory: { screen: PriceHistoryScreen, role: 'manager' },
   ProductForm: { screen: ProductFormScreen, role: 'manager' },
+  ProductImport: { screen: ProductImportScreen, role: 'manager' },
   QuickKeyOrder: { screen: QuickKeyOrderScreen, role: 'manager' },
   StarterCatalog: { screen: StarterCatalogScreen, role: 'manager' },
 };
