@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useEffect } from 'react';
 
 import { useMember } from '@/features/auth/hooks/useMember';
+import { usePhotoDownloads } from '@/features/catalog/hooks/usePhotoDownloads';
 import { usePriceExpiry } from '@/features/catalog/hooks/usePriceExpiry';
 import { useIsOnboarded } from '@/features/invoicing/hooks/useIsOnboarded';
 import { precomputeCurveTables } from '@/features/invoicing/services/signer';
@@ -26,6 +27,7 @@ export function MainNavigator(): ReactNode {
   useKeepAwakeDuringShift();
   useIssuerRefresh();
   usePriceExpiry();
+  usePhotoDownloads();
 
   return (
     <Stack.Navigator

@@ -13,7 +13,7 @@ import { ReceiptQrCode } from './ReceiptQrCode';
 const TEXT_VARIANTS = { total: 'title', caption: 'caption', none: 'body' } as const;
 
 export const ReceiptCard = memo(function ReceiptCard({ printout }: { printout: Printout }): ReactNode {
-  const { title, storeName, headerLines, sections, qrPayload, footer } = printout;
+  const { title, storeName, headerLines, sections, qrPayload, footerCaptions = [], footer } = printout;
   return (
     <Card style={styles.card}>
       <View>
@@ -41,6 +41,9 @@ export const ReceiptCard = memo(function ReceiptCard({ printout }: { printout: P
         </Fragment>
       ))}
       {qrPayload ? <ReceiptQrCode payload={qrPayload} /> : null}
+      <View style={[styles.texts, styles.centered, styles.details]}>
+        <Captions texts={footerCaptions} />
+      </View>
       {footer ? <AppText align="center">{footer}</AppText> : null}
     </Card>
   );
@@ -77,7 +80,7 @@ function Captions({ texts }: { texts: string[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
+  card: { gap: spacing.xs, paddingVertical: spacing.sm },
   texts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.xs },
   centered: { justifyContent: 'center' },
   details: { columnGap: spacing.md },

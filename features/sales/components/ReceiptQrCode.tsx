@@ -7,7 +7,7 @@ import { layout } from '@/shared/theme/layout';
 
 import { countQrModules, QR_ERROR_CORRECTION, QUIET_ZONE_MODULES } from '../services/qrMatrix';
 
-const MAX_QR_SIZE = 272;
+const MAX_QR_SIZE = 224;
 
 export function ReceiptQrCode({ payload }: { payload: string }): ReactNode {
   const { t } = useTranslation();

@@ -31,11 +31,11 @@ export const PAPER_LAYOUTS: Record<PaperSize, PaperLayout> = {
 
 /** The PDF renderer needs a height before layout. The estimate is high: a low one would add a second page. */
 export function estimatePageHeight(printout: Printout, paper: PaperLayout): number {
-  const { title, storeName, headerLines, sections, qrPayload, footer = '' } = printout;
+  const { title, storeName, headerLines, sections, qrPayload, footerCaptions = [], footer = '' } = printout;
   const texts = [
     ...Object.values(title),
     ...Object.values(storeName),
-    ...headerLines.map(line => line.join(' ')),
+    ...[...headerLines, footerCaptions].map(line => line.join(' ')),
     ...sections
       .flat()
       .flatMap(({ label, value, details = [] }) => [`${label.ar} ${label.en} ${value}`, details.join(' ')]),

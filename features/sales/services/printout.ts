@@ -23,6 +23,8 @@ export interface Printout {
   headerLines: string[][];
   sections: PrintoutRow[][];
   qrPayload?: string;
+  /** Centred under the QR code. */
+  footerCaptions?: string[];
   footer?: string;
 }
 

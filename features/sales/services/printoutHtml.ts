@@ -13,7 +13,7 @@ interface PrintFonts {
 }
 
 export function buildPrintoutHtml(printout: Printout, paper: PaperLayout, fonts: PrintFonts): string {
-  const { fileName, title, storeName, headerLines, sections, qrPayload, footer } = printout;
+  const { fileName, title, storeName, headerLines, sections, qrPayload, footerCaptions = [], footer } = printout;
   return `<!DOCTYPE html>
 <html lang="ar" dir="rtl">
 <head>
@@ -31,7 +31,7 @@ ${headerLines.map(texts => buildTexts('caption', texts)).join('')}
 </header>
 ${sections.map(rows => `<section>${rows.map(buildRow).join('')}</section>`).join('\n')}
 ${qrPayload ? `<figure>${buildQrSvg(qrPayload, paper.qrModuleSize * CSS_PIXELS_PER_MILLIMETRE)}</figure>` : ''}
-${footer ? `<footer>${escapeMarkup(footer)}</footer>` : ''}
+<footer>${buildTexts('caption details', footerCaptions)}${footer ? `<p>${escapeMarkup(footer)}</p>` : ''}</footer>
 </body>
 </html>`;
 }
@@ -58,11 +58,11 @@ function buildStyles(paper: PaperLayout, fonts: PrintFonts): string {
 body { max-width: ${paper.contentWidth}mm; margin: 0 auto; font: ${paper.fontSize}mm/${LINE_HEIGHT} Receipt, sans-serif;
   color: black; overflow-wrap: anywhere; -webkit-text-size-adjust: none; }
 header, footer { text-align: center; }
-header .texts { justify-content: center; }
+header .texts, footer .texts { justify-content: center; }
 section { margin-top: 0.5em; padding-top: 0.5em; border-top: 1px dashed; }
 figure { display: flex; justify-content: center; margin: 0.5em 0 0; overflow: hidden; }
 svg { flex: none; }
-footer { white-space: pre-line; unicode-bidi: plaintext; }
+footer p { margin: 0.5em 0 0; white-space: pre-line; unicode-bidi: plaintext; }
 figure, .row { break-inside: avoid; }
 .texts { display: flex; flex-wrap: wrap; align-items: baseline; column-gap: 0.5em; }
 .details { column-gap: 1em; }

@@ -33,25 +33,23 @@ export function buildReceiptPrintout(database: Database, saleId: string): Printo
       buildIdentityRows(sale, document.issuedAt),
       [buildTextRow('sales.receipt.amountIncludesVat', '', 'caption'), ...sale.lines.map(buildLineRow)],
       [...buildTotalRows(sale), ...buildPaymentRows(sale, change)],
-      [
-        buildTextRow('common.roles.cashier', cashierName, 'caption'),
-        buildTextRow('sales.receipt.device', getDevice(database).label, 'caption'),
-      ],
     ],
     qrPayload: document.qrPayload,
+    footerCaptions: [seller.branchName, getDevice(database).label, cashierName],
     footer: getStore(database).receiptFooter,
   };
 }
 
 function buildSellerLines(seller: Seller): string[][] {
+  const country = translateBilingual('sales.receipt.country').ar;
+  const address = [
+    `${seller.buildingNumber} ${seller.street}`,
+    seller.district,
+    `${seller.city} ${seller.postalCode}`,
+    country,
+  ];
   return [
-    [seller.branchName],
-    [
-      `${seller.buildingNumber} ${seller.street}`,
-      seller.district,
-      `${seller.city} ${seller.postalCode}`,
-      translateBilingual('sales.receipt.country').ar,
-    ],
+    [address.join('، ')],
     [formatLabelledValue('sales.receipt.vatNumber', seller.vatNumber)],
     [formatLabelledValue('sales.receipt.crNumber', seller.crNumber)],
   ];

@@ -1,6 +1,5 @@
-import { getDevice } from '@/features/auth/repositories/deviceRepository';
+import { retireOnServer } from '@/tests/helpers/retirement';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
-import { readData } from '@/shared/api/client';
 import { NetworkError } from '@/shared/api/errors';
 import type { Thousandths } from '@/shared/utils/quantity';
 import { createOnlineDevice, type OnlineDevice } from '@/tests/helpers/onlineDevice';
@@ -24,8 +23,7 @@ beforeEach(async () => {
   returnItems(issuer, receipt.sale.id, [350]);
   await runSyncCycle(issuer);
   device = await createOnlineDevice({ contact: issuer.contact });
-  const path = { device_id: getDevice(issuer.database).id };
-  await readData(device.api.POST('/devices/{device_id}/retire', { params: { path } }));
+  await retireOnServer(issuer);
 });
 
 async function refundQuantity(refundingDevice: OnlineDevice, quantity: Thousandths) {
