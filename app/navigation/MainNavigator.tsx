@@ -6,6 +6,7 @@ import { usePhotoDownloads } from '@/features/catalog/hooks/usePhotoDownloads';
 import { usePriceExpiry } from '@/features/catalog/hooks/usePriceExpiry';
 import { useIsOnboarded } from '@/features/invoicing/hooks/useIsOnboarded';
 import { precomputeCurveTables } from '@/features/invoicing/services/signer';
+import { useSalesRateRefresh } from '@/features/purchasing/hooks/useSalesRateRefresh';
 import { useIssuerRefresh } from '@/features/sales/hooks/useOtherDevices';
 import { useKeepAwakeDuringShift } from '@/features/shifts/hooks/useKeepAwakeDuringShift';
 import { useServices } from '@/shared/context/useServices';
@@ -28,6 +29,7 @@ export function MainNavigator(): ReactNode {
   useIssuerRefresh();
   usePriceExpiry();
   usePhotoDownloads();
+  useSalesRateRefresh();
 
   return (
     <Stack.Navigator

@@ -35,7 +35,7 @@ test('an invoice prints every required field and the footer', async () => {
   const missingTexts = await listMissingTexts(payCartBySplit(device, 4_00, 'A123'), [
     'فاتورة ضريبية مبسطة Simplified Tax Invoice',
     'مؤسسة الحصاد للخضار Al Hasad Produce Est.',
-    '2322 شارع العليا العام العليا الرياض 12611 السعودية',
+    '2322 شارع العليا العام، العليا، الرياض 12611، السعودية',
     'VAT no. 399999999900003',
     'CR no. 1010010000',
     'Invoice no. TEST-000001',
