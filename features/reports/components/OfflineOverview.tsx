@@ -48,7 +48,7 @@ function CachedReport({ cached: { report, branchId } }: { cached: CachedOverview
     <>
       <Notice tone="warning" icon="cloud-off-outline" text={t('reports.offline.lastReport', { time })} />
       <AppText color="textSecondary" align="center">
-        {joinDetails(formatDateRange(t, report.start_date, report.end_date), branch?.name ?? null)}
+        {joinDetails(t, formatDateRange(t, report.start_date, report.end_date), branch?.name ?? null)}
       </AppText>
       <OverviewCards report={report} />
     </>

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/shared/components/AppButton';
 import { AppText } from '@/shared/components/AppText';
@@ -8,6 +8,7 @@ import { Chip, ChipBar } from '@/shared/components/Chip';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { useServices } from '@/shared/context/useServices';
+import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
 
 import { formatDateRange } from '../services/formatting';
@@ -31,7 +32,7 @@ export function PeriodFilter({ period, onChange }: PeriodFilterProps): ReactNode
   const [isOpen, setIsOpen] = useState(false);
   const isCustom = typeof period === 'object';
   return (
-    <>
+    <View style={layout.contentColumn}>
       <ChipBar>
         {PERIOD_PRESETS.map(preset => (
           <Chip
@@ -49,7 +50,7 @@ export function PeriodFilter({ period, onChange }: PeriodFilterProps): ReactNode
         </AppText>
       )}
       {isOpen && <DateRangeSheet period={period} onChange={onChange} onClose={() => setIsOpen(false)} />}
-    </>
+    </View>
   );
 }
 

@@ -82,6 +82,7 @@ function describePoint(t: TFunction, interval: Interval, point: Point): string {
     month: formatMonth(t, formatDate(instant)),
   };
   return joinDetails(
+    t,
     names[interval],
     formatAmount(point.net_sales),
     t('reports.invoiceCount', { count: point.invoice_count })

@@ -50,7 +50,7 @@ function ShiftRow({ shift }: { shift: Shift }): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const status = describeCashDifference(t, shift);
   const amount = formatAmount(shift.sales.net_sales);
-  const description = joinDetails(formatShiftHours(t, shift), shift.branch_name);
+  const description = joinDetails(t, formatShiftHours(t, shift), shift.branch_name);
   return (
     <>
       <Divider />
@@ -85,7 +85,7 @@ function ShiftSheet({ shift, onClose }: { shift: Shift; onClose: () => void }): 
           {shift.cashier_name}
         </AppText>
         <AppText variant="caption" color="textSecondary">
-          {joinDetails(formatShiftHours(t, shift), shift.branch_name, shift.device_label)}
+          {joinDetails(t, formatShiftHours(t, shift), shift.branch_name, shift.device_label)}
         </AppText>
       </View>
       <SummaryRow isTotal label={t('reports.fields.net_sales')} value={formatAmount(sales.net_sales)} />

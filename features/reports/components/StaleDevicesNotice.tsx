@@ -28,7 +28,7 @@ export function StaleDevicesNotice({ devices }: { devices: Schemas['StaleDevice'
             <ListRow
               key={device.id}
               icon="cellphone"
-              title={joinDetails(device.label, device.branch_name)}
+              title={joinDetails(t, device.label, device.branch_name)}
               description={t('reports.staleDevices.lastSync', {
                 time: formatDateTime(decodeInstant(device.last_synced_at)),
               })}

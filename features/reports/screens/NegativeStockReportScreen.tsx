@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/shared/api/types';
@@ -7,7 +7,6 @@ import { EmptyState } from '@/shared/components/EmptyState';
 import { Notice } from '@/shared/components/Notice';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
-import { BranchFilter } from '../components/BranchFilter';
 import { ProductRow } from '../components/ProductRow';
 import { ReportContent } from '../components/ReportContent';
 import { ReportFrame } from '../components/ReportFrame';
@@ -18,14 +17,14 @@ import { fetchNegativeStockReport } from '../services/reportApi';
 
 export function NegativeStockReportScreen({ route }: ScreenProps<'NegativeStockReport'>): ReactNode {
   const { t } = useTranslation();
-  const [branchId, setBranchId] = useState(route.params.branchId);
+  const { branchId } = route.params;
   const query = useReport('negativeStock', fetchNegativeStockReport, branchId);
   return (
     <ReportFrame
       title={t('reports.negativeStock.title')}
       report={query.data}
       buildTable={report => buildNegativeStockTable(t, report)}
-      branchFilter={<BranchFilter branchId={branchId} onChange={setBranchId} />}
+      branchId={branchId}
     >
       <ReportContent hasTopPadding query={query}>
         {({ levels }) => <LevelList levels={levels} />}

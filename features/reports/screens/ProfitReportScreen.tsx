@@ -16,7 +16,6 @@ import type { ScreenProps } from '@/shared/navigation/routes';
 import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
 
-import { BranchFilter } from '../components/BranchFilter';
 import { PeriodFilter } from '../components/PeriodFilter';
 import { ProductRow } from '../components/ProductRow';
 import { ProfitRows } from '../components/ProfitRows';
@@ -46,7 +45,8 @@ export function ProfitReportScreen({ route }: ScreenProps<'ProfitReport'>): Reac
       title={t('reports.profit.title')}
       report={query.data}
       buildTable={report => buildProfitTable(t, report)}
-      branchFilter={<BranchFilter branchId={branchId} onChange={setBranchId} />}
+      branchId={branchId}
+      onBranchChange={setBranchId}
     >
       <PeriodFilter period={period} onChange={setPeriod} />
       <ReportContent query={query}>{report => <ProfitList report={report} />}</ReportContent>
@@ -98,6 +98,7 @@ function ProductProfitRow({ row, onPress }: { row: ProductProfit; onPress: () =>
     <ProductRow
       product={row.product}
       description={joinDetails(
+        t,
         formatProductQuantity(t, row.product, row.quantity),
         margin && t('reports.profit.margin', { margin }),
         row.has_negative_stock && t('reports.fields.has_negative_stock')

@@ -123,7 +123,7 @@ test("offline, the last report keeps its time beside this device's newer sales",
   await act(() => sellProduct(device, addProduct(device, { price: 8_00 })));
   await pressControl('Reports');
 
-  expect(await screen.findByText(/Last report, from .\d{4}-\d\d-\d\d \d\d:\d\d/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Last report: .\d{4}-\d\d-\d\d \d\d:\d\d/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Sales: 10.63')).toBeOnTheScreen();
   expect(screen.getByLabelText('2 invoices: SAR 20.63')).toBeOnTheScreen();
 });

@@ -7,7 +7,6 @@ import { QueryStatus } from '@/shared/components/QueryView';
 import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
 
-import { BranchFilter } from '../components/BranchFilter';
 import { OfflineOverview } from '../components/OfflineOverview';
 import { OverviewCards } from '../components/OverviewCards';
 import { PeriodFilter } from '../components/PeriodFilter';
@@ -30,11 +29,8 @@ export function ReportsScreen(): ReactNode {
       title={t('common.tabs.reports')}
       report={isOffline ? result.cached?.report : result?.report}
       buildTable={report => buildOverviewTable(t, report)}
-      branchFilter={
-        !isOffline && (
-          <BranchFilter branchId={filter.branchId} onChange={branchId => setFilter({ ...filter, branchId })} />
-        )
-      }
+      branchId={isOffline ? result.cached?.branchId : filter.branchId}
+      onBranchChange={isOffline ? undefined : branchId => setFilter({ ...filter, branchId })}
     >
       {!isOffline && <PeriodFilter period={filter.period} onChange={period => setFilter({ ...filter, period })} />}
       <ScrollView contentContainerStyle={[layout.contentColumn, styles.content, isOffline && styles.offlineContent]}>

@@ -6,7 +6,6 @@ import { AppButton } from '@/shared/components/AppButton';
 import { EmptyState } from '@/shared/components/EmptyState';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
-import { BranchFilter } from '../components/BranchFilter';
 import { PeriodFilter } from '../components/PeriodFilter';
 import { ReportContent } from '../components/ReportContent';
 import { ReportFrame } from '../components/ReportFrame';
@@ -42,7 +41,8 @@ export function ShiftsReportScreen({ route }: ScreenProps<'ShiftsReport'>): Reac
       buildTable={async (report, context) =>
         buildShiftsTable(t, { ...report, days: await fetchAllShiftDays(context, { period, branchId }) })
       }
-      branchFilter={<BranchFilter branchId={branchId} onChange={setBranchId} />}
+      branchId={branchId}
+      onBranchChange={setBranchId}
     >
       <PeriodFilter period={period} onChange={setPeriod} />
       <ReportContent query={query}>

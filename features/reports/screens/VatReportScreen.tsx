@@ -12,7 +12,6 @@ import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
 import { addDays, formatDate } from '@/shared/utils/dates';
 
-import { BranchFilter } from '../components/BranchFilter';
 import { ReportContent } from '../components/ReportContent';
 import { ReportFrame } from '../components/ReportFrame';
 import { VatCards } from '../components/VatCards';
@@ -36,18 +35,21 @@ export function VatReportScreen({ route }: ScreenProps<'VatReport'>): ReactNode 
       title={t('reports.vat.title')}
       report={query.data}
       buildTable={report => buildVatTable(t, report)}
-      branchFilter={<BranchFilter branchId={branchId} onChange={setBranchId} />}
+      branchId={branchId}
+      onBranchChange={setBranchId}
     >
-      <ChipBar>
-        {VAT_PERIOD_TYPES.map(type => (
-          <Chip
-            key={type}
-            label={t(`reports.vat.periods.${type}`)}
-            isSelected={type === periodType}
-            onPress={() => setPeriodType(type)}
-          />
-        ))}
-      </ChipBar>
+      <View style={layout.contentColumn}>
+        <ChipBar>
+          {VAT_PERIOD_TYPES.map(type => (
+            <Chip
+              key={type}
+              label={t(`reports.vat.periods.${type}`)}
+              isSelected={type === periodType}
+              onPress={() => setPeriodType(type)}
+            />
+          ))}
+        </ChipBar>
+      </View>
       <View style={[layout.row, layout.contentColumn, styles.stepper]}>
         <IconAction
           icon="chevron-left"

@@ -10,7 +10,6 @@ import type { ScreenProps } from '@/shared/navigation/routes';
 import { spacing } from '@/shared/theme/tokens';
 import { decodeMoney } from '@/shared/utils/money';
 
-import { BranchFilter } from '../components/BranchFilter';
 import { FigureTiles } from '../components/FigureTiles';
 import { PeriodFilter } from '../components/PeriodFilter';
 import { ProductRow } from '../components/ProductRow';
@@ -19,7 +18,7 @@ import { ReportContent } from '../components/ReportContent';
 import { ReportFrame } from '../components/ReportFrame';
 import { useReport } from '../hooks/useReport';
 import { buildWasteTable } from '../services/csvTables';
-import { formatAmount, formatPercentage, formatProductQuantity, joinDetails } from '../services/formatting';
+import { formatAmount, formatPercentage, formatProductQuantity } from '../services/formatting';
 import { fetchWasteReport } from '../services/reportApi';
 
 export function WasteReportScreen({ route }: ScreenProps<'WasteReport'>): ReactNode {
@@ -32,7 +31,8 @@ export function WasteReportScreen({ route }: ScreenProps<'WasteReport'>): ReactN
       title={t('reports.waste.title')}
       report={query.data}
       buildTable={report => buildWasteTable(t, report)}
-      branchFilter={<BranchFilter branchId={branchId} onChange={setBranchId} />}
+      branchId={branchId}
+      onBranchChange={setBranchId}
     >
       <PeriodFilter period={period} onChange={setPeriod} />
       <ReportContent query={query}>{report => <WasteList report={report} />}</ReportContent>
@@ -58,7 +58,7 @@ function WasteList({ report }: { report: Schemas['WasteReport'] }): ReactNode {
         {reasons.map(entry => (
           <BarRow
             key={entry.reason}
-            label={t(`reports.waste.reasons.${entry.reason}`)}
+            label={t(`inventory.waste.reasons.${entry.reason}`)}
             valueText={formatAmount(entry.cost)}
             value={decodeMoney(entry.cost)}
             maxValue={decodeMoney(cost)}
@@ -83,7 +83,7 @@ function ProductWasteRow({ row }: { row: Schemas['ProductWaste'] }): ReactNode {
   const share = formatPercentage(row.cost, row.purchase_cost);
   const reasons = row.reasons.map(
     ({ reason, quantity }) =>
-      `${t(`reports.waste.reasons.${reason}`)} ${formatProductQuantity(t, row.product, quantity)}`
+      `${t(`inventory.waste.reasons.${reason}`)} ${formatProductQuantity(t, row.product, quantity)}`
   );
   const lines = share === null ? reasons : [...reasons, t('reports.waste.shareOfPurchases', { share })];
   return <ProductRow product={row.product} description={lines.join('\n')} value={formatAmount(row.cost)} />;

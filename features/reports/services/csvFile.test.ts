@@ -18,3 +18,7 @@ test.each(['=1+1', '+1', '-1+1', '@SUM(A1)', '\t=1', ' =1', '=1\n+1', '-1\n+1', 
 test.each(['-5.00', '-2.000', 'طماطم', 'Dates, "Ajwa"\n1 kg'])('leaves %j unchanged', cell => {
   expect(exportCell(cell)).toBe(cell);
 });
+
+test('names the file after the branch, without path characters', () => {
+  expect(buildCsvFile({ name: 'sales', rows: [] }, '../فرع العليا/2').name).toBe('sales_فرع-العليا-2.csv');
+});

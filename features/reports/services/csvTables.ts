@@ -71,7 +71,7 @@ export function buildWasteTable(t: TFunction, report: Schemas['WasteReport']): C
   return buildPeriodTable('waste', report, [
     [
       ...buildHeader(t, [...PRODUCT_FIELDS, 'quantity', 'waste_cost', 'purchase_cost', 'waste_percent']),
-      ...report.reasons.map(({ reason }) => t(`reports.waste.reasons.${reason}`)),
+      ...report.reasons.map(({ reason }) => t(`inventory.waste.reasons.${reason}`)),
     ],
     ...report.products.map(row => [...buildProductCells(t, row.product), row.quantity, ...buildCostCells(row)]),
     [t('reports.waste.allProducts'), null, null, null, ...buildCostCells(report)],

@@ -26,7 +26,7 @@ export function getAmountColor(amount: string): 'error' | 'text' {
 }
 
 export function formatProductQuantity(t: TFunction, { sell_mode }: ReportProduct, quantity: string): string {
-  return t(`reports.quantities.${sell_mode}`, { quantity: formatQuantity(decodeQuantity(quantity), sell_mode) });
+  return t(`inventory.figures.${sell_mode}`, { value: formatQuantity(decodeQuantity(quantity), sell_mode) });
 }
 
 export function getProductName(t: TFunction, language: Language, { name_ar, name_en }: ReportProduct): string {
@@ -84,15 +84,9 @@ export function describeComparison(t: TFunction, comparison: Schemas['SalesCompa
 }
 
 /** Joins details in the order of the interface language, whatever the direction of each one. */
-export function joinDetails(...details: (string | false | null)[]): string {
-  return details
-    .filter(detail => typeof detail === 'string')
-    .map(isolateDirection)
-    .join(' · ');
-}
-
-export function isolateDirection(text: string): string {
-  return `\u2068${text}\u2069`;
+export function joinDetails(t: TFunction, ...details: (string | false | null)[]): string {
+  const isolatedDetails = details.filter(Boolean).map(detail => `\u2068${detail}\u2069`);
+  return t('reports.directionMark') + isolatedDetails.join(' · ');
 }
 
 function getWeekdayName(t: TFunction, date: string): string | undefined {

@@ -39,6 +39,8 @@ def _list_product_waste(
         select(*keys, sum_column(WasteRollup.quantity), sum_column(WasteRollup.cost))
         .where(scope.match_rows(WasteRollup.branch_id, WasteRollup.business_date))
         .group_by(*keys)
+        # An undone entry sums to zero.
+        .having(func.sum(WasteRollup.quantity) != 0)
         .subquery()
     )
     rows = scope.session.execute(

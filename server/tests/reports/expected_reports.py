@@ -161,19 +161,18 @@ class RawRows:
         )
 
     def compute_product_waste(self):
-        return {
-            str(product_id): self.compute_waste(product_id)
-            | {
-                "purchase_cost": self.compute_purchase_cost(product_id),
-                "reasons": [
-                    {"reason": reason} | self.compute_waste(product_id, reason)
-                    for reason in sorted(
-                        {move.reason for move in self.list_moves(product_id, "waste")}
-                    )
-                ],
-            }
-            for product_id in {move.product_id for move in self.list_moves(None, "waste")}
-        }
+        products = {}
+        for product_id in {move.product_id for move in self.moves}:
+            entries = [
+                {"reason": reason} | self.compute_waste(product_id, reason)
+                for reason in ("damaged", "expired", "spoiled")
+            ]
+            if reasons := [entry for entry in entries if entry["quantity"] != "0.000"]:
+                products[str(product_id)] = self.compute_waste(product_id) | {
+                    "purchase_cost": self.compute_purchase_cost(product_id),
+                    "reasons": reasons,
+                }
+        return products
 
     def compute_shift(self, shift):
         sales = [sale for sale in self.all_sales if sale.shift_id == shift.id]

@@ -54,6 +54,7 @@ class RecordGenerator:
             self.add_purchase,
             self.add_reversed_purchase,
             self.add_waste,
+            self.add_reversed_waste,
             self.add_count,
             self.add_transfer,
             self.add_cash_movement,
@@ -141,7 +142,11 @@ class RecordGenerator:
         return {"product_id": self.draw(self.products)["id"], quantity_field: self.draw(quantities)}
 
     def add_waste(self):
-        self.add_record("waste", self.draw_stock_line() | {"reason": self.draw(waste_reasons)})
+        payload = {"id": str(uuid4()), "reason": self.draw(waste_reasons)}
+        return self.add_record("waste", payload | self.draw_stock_line())
+
+    def add_reversed_waste(self):
+        self.add_record("waste_reversal", {"waste_id": self.add_waste()["id"]})
 
     def add_count(self):
         instant = self.draw(instants)
