@@ -16,7 +16,11 @@ let device: OnlineDevice;
 
 beforeAll(async () => {
   device = await createOnlineDevice();
-  await readData(device.api.POST('/branches', { body: { ...SAMPLE_SETUP.branch, name: 'Narjis' } }));
+  await readData(
+    device.api.POST('/branches', {
+      body: { ...SAMPLE_SETUP.branch, id: device.platform.crypto.generateId(), name: 'Narjis' },
+    })
+  );
   const tomatoes = addProduct(device);
   buyProduct(device, tomatoes, { price: 3_00 }, { vatMode: 'exclusive' });
   sellProduct(device, tomatoes);
