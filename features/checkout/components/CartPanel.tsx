@@ -5,6 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Cart } from '@/features/sales/repositories/cartRepository';
 import { holdCart } from '@/features/sales/services/cartHolding';
+import { AppButton } from '@/shared/components/AppButton';
 import { AppText } from '@/shared/components/AppText';
 import { Chip } from '@/shared/components/Chip';
 import { IconAction } from '@/shared/components/IconAction';
@@ -19,7 +20,7 @@ import { CartLineRow } from './CartLineRow';
 import { CartSummary } from './CartSummary';
 
 /** A fixed height keeps the rows and the payment buttons in position while lines are removed. */
-const SHEET_HEIGHT_RATIO = 0.78;
+const SHEET_HEIGHT_RATIO = 0.82;
 
 interface CartPanelProps {
   cart: Cart;
@@ -52,12 +53,14 @@ export function CartPanel({ cart, isInSheet, onEditLine, onRemoveLine, onDiscoun
         </AppText>
         <Chip label={t('checkout.discount.title')} onPress={onDiscount} />
         <Chip label={t('checkout.held.hold')} onPress={hold.run} />
-        <IconAction
-          icon="trash-can-outline"
-          color="error"
-          label={t('checkout.cart.clear')}
-          onPress={() => clearCart(cart.id)}
-        />
+        {!isInSheet && (
+          <IconAction
+            icon="trash-can-outline"
+            color="error"
+            label={t('checkout.cart.clear')}
+            onPress={() => clearCart(cart.id)}
+          />
+        )}
       </View>
       <FlashList
         ref={listRef}
@@ -70,6 +73,10 @@ export function CartPanel({ cart, isInSheet, onEditLine, onRemoveLine, onDiscoun
         )}
       />
       <CartSummary cart={cart} onPay={onPay} />
+      {isInSheet && (
+        // It lifts the payment buttons off the position of Confirm, so that a double tap cannot complete the sale.
+        <AppButton variant="text" label={t('checkout.cart.clear')} onPress={() => clearCart(cart.id)} />
+      )}
     </View>
   );
 }

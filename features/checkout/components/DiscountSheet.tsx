@@ -12,6 +12,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Keypad } from '@/shared/components/Keypad';
 import { RadioChips } from '@/shared/components/RadioChips';
 import { Sheet } from '@/shared/components/Sheet';
+import type { ServiceContext } from '@/shared/context/ServiceContext';
 import type { CartLine } from '@/shared/database/schema/carts';
 import { useAction } from '@/shared/hooks/useAction';
 import { useKeypadText } from '@/shared/hooks/useKeypadText';
@@ -52,11 +53,12 @@ export function DiscountSheet({ cart, line, onClose }: DiscountSheetProps): Reac
   const { text, pressKey } = fields[mode];
   const discount = parseDiscount(text, mode, base);
   const applyEdit = useApprovedEdit();
-  const saveDiscount = useAction(
-    (context, amount: Halalas) =>
-      applyEdit(() => (line ? setLineDiscount(context, line.id, amount) : setCartDiscount(context, amount))),
-    { onSuccess: isApplied => isApplied && onClose() }
-  );
+  const setDiscount = (context: ServiceContext, amount: Halalas) =>
+    line ? setLineDiscount(context, line.id, amount) : setCartDiscount(context, amount);
+  const applyDiscount = useAction(context => applyEdit(() => setDiscount(context, discount)), {
+    onSuccess: isApplied => isApplied && onClose(),
+  });
+  const removeDiscount = useAction(context => setDiscount(context, 0), { onSuccess: onClose });
 
   const presets = PRESET_PERCENTS.map<Preset>(percent => ({
     label: forceLeftToRight(`${percent}%`),
@@ -87,7 +89,7 @@ export function DiscountSheet({ cart, line, onClose }: DiscountSheetProps): Reac
         />
       </View>
       {currentDiscount > 0 && (
-        <AppButton variant="danger" label={t('checkout.discount.remove')} onPress={() => saveDiscount.run(0)} />
+        <AppButton variant="danger" label={t('checkout.discount.remove')} onPress={removeDiscount.run} />
       )}
       <EntryDisplay
         text={text}
@@ -102,7 +104,7 @@ export function DiscountSheet({ cart, line, onClose }: DiscountSheetProps): Reac
         label={t('checkout.discount.apply')}
         detail={t('common.amount', { amount: formatMoney(discount) })}
         disabled={text === '' || discount > base}
-        onPress={() => saveDiscount.run(discount)}
+        onPress={applyDiscount.run}
       />
     </Sheet>
   );

@@ -63,10 +63,10 @@ export function QuantitySheet({
               {formatMoney(price)} / {t(`common.units.${sellMode}`)}
             </AppText>
           </View>
-          {isWeighed && price > 0 && (
+          {entry.mode !== 'unit' && price > 0 && (
             <RadioChips
               values={['weight', 'amount']}
-              selectedValue={entry.mode === 'amount' ? 'amount' : 'weight'}
+              selectedValue={entry.mode}
               formatValue={mode => t(`checkout.quantity.${mode}`)}
               onSelect={mode => entry.setMode(mode)}
             />

@@ -38,6 +38,8 @@ export function SaleSurface(): ReactNode {
     onLongPress: entry.requestQuantity,
   };
 
+  // A camera left open would add the last item again on return from the payment screen.
+  useEffect(() => navigation.addListener('blur', () => setIsCameraOpen(false)), [navigation]);
   useEffect(() => navigation.addListener('blur', entry.clearFailure), [navigation, entry.clearFailure]);
 
   /** A scan during payment reopens the cart, and a scan on the receipt starts the next sale. */

@@ -77,6 +77,7 @@ describe('discounts', () => {
     await applyCartDiscount('20%');
     await screen.findByText("A discount of 4.00 on 20.00 needs a manager's approval");
     await pressControl('Cancel');
+    await screen.findByLabelText('Total: SAR 20.00');
     expect(findActiveCart(device.database)?.discount).toBe(0);
   });
 
