@@ -20,7 +20,7 @@ test.each([
   const cart = addToCart(device, addProduct(device, { price }), grams);
   const { document } = payCartInCash(device);
   await runSyncCycle(device);
-  const report = await fetchOverview(device, { period: PERIOD, branchId: undefined });
+  const report = await fetchOverview(device, { period: 'week', branchId: undefined });
   const csv = new TextDecoder().decode(buildCsvFile(buildOverviewTable(createTranslator('en').t, report)).bytes);
 
   expect(encodeMoney(computeCartTotals(cart).total)).toBe(total);
