@@ -7,10 +7,10 @@ import { useOpenShift } from '@/features/shifts/hooks/useOpenShift';
 import { canUseShift } from '@/features/shifts/services/shiftAccess';
 import { AppButton } from '@/shared/components/AppButton';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { useStackNavigation } from '@/shared/navigation/routes';
-import { hasRole } from '@/shared/session/roles';
 import { products } from '@/shared/database/schema/catalog';
 import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
+import { useStackNavigation } from '@/shared/navigation/routes';
+import { hasRole } from '@/shared/session/roles';
 
 import { hasActiveProduct } from '../repositories/catalogPresence';
 import { CheckoutHeader } from './CheckoutHeader';

@@ -2,10 +2,10 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconAction } from '@/shared/components/IconAction';
-import { Notice } from '@/shared/components/Notice';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
+import { IconAction } from '@/shared/components/IconAction';
+import { Notice } from '@/shared/components/Notice';
 import { useLanguage } from '@/shared/hooks/useLanguage';
 import { describeError } from '@/shared/locales/describeError';
 import { getPrimaryName } from '@/shared/locales/names';
