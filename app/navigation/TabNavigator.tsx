@@ -100,6 +100,6 @@ function buildStockTabOptions(t: TFunction, lowStockCount: number): BottomTabNav
 
 const styles = StyleSheet.create({
   indicator: { width: sizes.largeTouchTarget, height: sizes.icon + spacing.xs, borderRadius: radius.md },
-  badge: { fontFamily: fonts.semiBold },
+  badge: { end: -(spacing.sm + spacing.xs), fontFamily: fonts.semiBold },
   focusedIndicator: { backgroundColor: colors.primaryContainer },
 });

@@ -48,7 +48,13 @@ function CountLineEditor({ product, countedQuantity, onNext, onClose }: CountLin
       <>
         <QuantityPad product={product} entry={entry} />
         <View style={layout.row}>
-          <AppButton variant={onNext ? 'tonal' : 'primary'} label={t('common.save')} disabled={isEmpty} onPress={save.run} style={styles.button} />
+          <AppButton
+            variant={onNext ? 'tonal' : 'primary'}
+            label={t('common.save')}
+            disabled={isEmpty}
+            onPress={save.run}
+            style={styles.button}
+          />
           {onNext && (
             <AppButton
               label={t(isEmpty ? 'inventory.count.skip' : 'inventory.count.next')}
@@ -69,8 +75,19 @@ function CountLineEditor({ product, countedQuantity, onNext, onClose }: CountLin
         action={<IconAction icon="delete-outline" label={t('inventory.count.removeLine')} onPress={remove.run} />}
       />
       <View style={layout.row}>
-        <AppButton variant="tonal" label={t('inventory.count.addToLine')} disabled={entry.quantity === 0} onPress={add.run} style={styles.button} />
-        <AppButton label={t('inventory.count.replaceLine')} disabled={isEmpty} onPress={save.run} style={styles.button} />
+        <AppButton
+          variant="tonal"
+          label={t('inventory.count.addToLine')}
+          disabled={entry.quantity === 0}
+          onPress={add.run}
+          style={styles.button}
+        />
+        <AppButton
+          label={t('inventory.count.replaceLine')}
+          disabled={isEmpty}
+          onPress={save.run}
+          style={styles.button}
+        />
       </View>
     </>
   );

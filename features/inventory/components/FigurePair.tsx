@@ -14,8 +14,16 @@ interface FigurePairProps {
 export function FigurePair({ quantityText, costText, color }: FigurePairProps): ReactNode {
   return (
     <View style={styles.figures}>
-      {quantityText ? <AppText variant="bodyStrong" color={color}>{quantityText}</AppText> : null}
-      {costText ? <AppText variant="caption" color="textSecondary">{costText}</AppText> : null}
+      {quantityText ? (
+        <AppText variant="bodyStrong" color={color}>
+          {quantityText}
+        </AppText>
+      ) : null}
+      {costText ? (
+        <AppText variant="caption" color="textSecondary">
+          {costText}
+        </AppText>
+      ) : null}
     </View>
   );
 }

@@ -9,7 +9,9 @@ export function ListHeader({ heading, children }: { heading: string; children: R
   return (
     <View style={styles.header}>
       {children}
-      <AppText role="heading" variant="subtitle">{heading}</AppText>
+      <AppText role="heading" variant="subtitle">
+        {heading}
+      </AppText>
     </View>
   );
 }

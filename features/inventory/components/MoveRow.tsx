@@ -48,5 +48,7 @@ function describeMove(t: TFunction, { type, quantity, reason }: HistoryMove, bra
   if (reason && quantity > 0) return t('inventory.history.wasteReversal');
   if (reason) return t('inventory.history.waste', { reason: t(`inventory.waste.reasons.${reason}`) });
   if (!branchName) return t(`inventory.moveTypes.${type}`);
-  return t(type === 'transfer_in' ? 'inventory.history.transferFrom' : 'inventory.history.transferTo', { name: branchName });
+  return t(type === 'transfer_in' ? 'inventory.history.transferFrom' : 'inventory.history.transferTo', {
+    name: branchName,
+  });
 }

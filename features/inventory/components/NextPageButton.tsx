@@ -12,7 +12,12 @@ export function NextPageButton({ query }: { query: UseInfiniteQueryResult }): Re
   return (
     <>
       {query.isFetchNextPageError && <Notice isBanner tone="warning" text={describeError(t, query.error)} />}
-      <AppButton variant="text" label={t('inventory.history.showOlder')} isLoading={query.isFetchingNextPage} onPress={query.fetchNextPage} />
+      <AppButton
+        variant="text"
+        label={t('inventory.history.showOlder')}
+        isLoading={query.isFetchingNextPage}
+        onPress={query.fetchNextPage}
+      />
     </>
   );
 }

@@ -21,15 +21,22 @@ export function ProductCountSheet({ product, onClose }: { product: Product; onCl
   const actor = useActor();
   const level = useStockLevel(product.id);
   const entry = useQuantityEntry(product.sellMode);
-  const submit = useAction(context => countProduct(context, actor, { productId: product.id, quantity: entry.quantity }), {
-    onSuccess: onClose,
-  });
+  const submit = useAction(
+    context => countProduct(context, actor, { productId: product.id, quantity: entry.quantity }),
+    {
+      onSuccess: onClose,
+    }
+  );
   const isEmpty = entry.text === '';
   const variance = isEmpty ? 0 : entry.quantity - level.quantity;
   return (
     <Sheet onClose={onClose}>
       <QuantityPad product={product} entry={entry}>
-        <SummaryRow label={t('inventory.count.variance')} value={formatStockChange(t, variance, product.sellMode)} valueColor={getVarianceColor(variance)} />
+        <SummaryRow
+          label={t('inventory.count.variance')}
+          value={formatStockChange(t, variance, product.sellMode)}
+          valueColor={getVarianceColor(variance)}
+        />
       </QuantityPad>
       <AppButton
         label={t('inventory.count.submit')}

@@ -28,17 +28,29 @@ export function ProductStockSummary({ product }: { product: Product }): ReactNod
       <Card>
         <View accessible aria-label={`${t('inventory.onHand')}: ${stockText}`} style={layout.row}>
           <View style={layout.fill}>
-            <AppText variant="caption" color="textSecondary">{t('inventory.onHand')}</AppText>
+            <AppText variant="caption" color="textSecondary">
+              {t('inventory.onHand')}
+            </AppText>
             <AppText variant="headline">{stockText}</AppText>
           </View>
           <ProductImage product={product} size={sizes.largeTouchTarget} />
         </View>
-        {warning && <Notice tone={WARNING_TONES[warning]} text={t(`inventory.warnings.${warning}`, { reorderLevel })} />}
-        <SummaryRow label={t('inventory.averageCost')} value={level.averageCost > 0 ? formatCost(t, level.averageCost) : t('inventory.noCost')} />
+        {warning && (
+          <Notice tone={WARNING_TONES[warning]} text={t(`inventory.warnings.${warning}`, { reorderLevel })} />
+        )}
+        <SummaryRow
+          label={t('inventory.averageCost')}
+          value={level.averageCost > 0 ? formatCost(t, level.averageCost) : t('inventory.noCost')}
+        />
         <SummaryRow label={t('inventory.stockValue')} value={formatCost(t, value)} />
       </Card>
       <Card isList>
-        <ListRow icon="bell-outline" title={t('inventory.reorderLevel')} value={reorderLevel} onPress={() => setIsEditingReorderLevel(true)} />
+        <ListRow
+          icon="bell-outline"
+          title={t('inventory.reorderLevel')}
+          value={reorderLevel}
+          onPress={() => setIsEditingReorderLevel(true)}
+        />
       </Card>
       {isEditingReorderLevel && <ReorderLevelSheet product={product} onClose={() => setIsEditingReorderLevel(false)} />}
     </View>

@@ -26,7 +26,13 @@ interface QuantityEntryListProps {
 }
 
 /** A searchable list of products, each with its stock on hand and the quantity entered for it. */
-export function QuantityEntryList({ products, quantities, query, onChangeQuery, onSelect }: QuantityEntryListProps): ReactNode {
+export function QuantityEntryList({
+  products,
+  quantities,
+  query,
+  onChangeQuery,
+  onSelect,
+}: QuantityEntryListProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const levels = useStockLevels();
@@ -42,7 +48,13 @@ export function QuantityEntryList({ products, quantities, query, onChangeQuery, 
         description={t('inventory.onHandQuantity', { quantity: stockText })}
         value={isEntered ? formatStock(t, quantity, product.sellMode) : undefined}
         valueColor="onPrimaryContainer"
-        trailing={isEntered ? <Icon name="check-circle" color="primary" /> : <Icon name="plus-circle-outline" color="outlineStrong" />}
+        trailing={
+          isEntered ? (
+            <Icon name="check-circle" color="primary" />
+          ) : (
+            <Icon name="plus-circle-outline" color="outlineStrong" />
+          )
+        }
         onPress={() => onSelect(product)}
       />
     );

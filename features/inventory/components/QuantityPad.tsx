@@ -38,14 +38,20 @@ export function QuantityPad({ product, entry, caption, action, children }: Quant
       <View style={layout.row}>
         <ProductImage product={product} />
         <View style={layout.fill}>
-          <AppText role="heading" variant="title" numberOfLines={1}>{getPrimaryName(product, language)}</AppText>
+          <AppText role="heading" variant="title" numberOfLines={1}>
+            {getPrimaryName(product, language)}
+          </AppText>
           <AppText variant="caption" color="textSecondary">
             {caption ?? t('inventory.onHandQuantity', { quantity: formatStock(t, level.quantity, sellMode) })}
           </AppText>
         </View>
         {action}
       </View>
-      <KeypadField label={t(`inventory.entryLabels.${sellMode}`)} text={entry.text} placeholder={formatQuantity(0, sellMode)} />
+      <KeypadField
+        label={t(`inventory.entryLabels.${sellMode}`)}
+        text={entry.text}
+        placeholder={formatQuantity(0, sellMode)}
+      />
       {children}
       <Keypad onKeyPress={entry.pressKey} hasDecimalPoint={sellMode === 'weight'} />
     </>

@@ -18,7 +18,8 @@ export function StockRow({ item: { product, level, warning } }: { item: StockIte
   const navigation = useStackNavigation();
   const color = warning ? WARNING_TONES[warning] : undefined;
   const reorderLevel = formatStock(t, product.reorderLevel, product.sellMode);
-  const costText = level.averageCost > 0 ? t('inventory.cost', { cost: formatMoney(level.averageCost) }) : t('inventory.noCost');
+  const costText =
+    level.averageCost > 0 ? t('inventory.cost', { cost: formatMoney(level.averageCost) }) : t('inventory.noCost');
   return (
     <ListRow
       leading={<ProductImage product={product} />}

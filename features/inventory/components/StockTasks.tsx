@@ -28,16 +28,29 @@ export function StockTasks(): ReactNode {
     <>
       <View style={styles.tasks}>
         {TASKS.map(({ key, route, icon }) => (
-          <Touchable key={key} aria-label={t(`inventory.tasks.${key}`)} onPress={() => navigation.navigate(route)} style={styles.task}>
+          <Touchable
+            key={key}
+            aria-label={t(`inventory.tasks.${key}`)}
+            onPress={() => navigation.navigate(route)}
+            style={styles.task}
+          >
             <View style={[layout.centered, styles.icon]}>
               <Icon name={icon} color="onPrimaryContainer" />
             </View>
-            <AppText variant="captionStrong" align="center">{t(`inventory.tasks.${key}`)}</AppText>
+            <AppText variant="captionStrong" align="center">
+              {t(`inventory.tasks.${key}`)}
+            </AppText>
           </Touchable>
         ))}
       </View>
       {draft && (
-        <Notice isBanner tone="info" icon="clipboard-edit-outline" text={t('inventory.count.inProgress')} onPress={() => navigation.navigate('Count')} />
+        <Notice
+          isBanner
+          tone="info"
+          icon="clipboard-edit-outline"
+          text={t('inventory.count.inProgress')}
+          onPress={() => navigation.navigate('Count')}
+        />
       )}
     </>
   );
@@ -53,5 +66,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.md,
   },
-  icon: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radius.md, backgroundColor: colors.primaryContainer },
+  icon: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    borderRadius: radius.md,
+    backgroundColor: colors.primaryContainer,
+  },
 });

@@ -41,14 +41,20 @@ export function TransferReviewSheet({ lines, destinations, onSent, onClose }: Tr
   const totalCost = sumBy(lines, line => multiplyPrice(levels.get(line.productId)?.averageCost ?? 0, line.quantity));
   return (
     <Sheet onClose={onClose}>
-      <AppText role="heading" variant="title">{t('inventory.transfer.destination')}</AppText>
+      <AppText role="heading" variant="title">
+        {t('inventory.transfer.destination')}
+      </AppText>
       <View role="radiogroup" aria-label={t('inventory.transfer.destination')} style={layout.wrappingRow}>
         {destinations.map(({ id, name }) => (
           <Chip key={id} label={name} isSelected={id === destinationId} onPress={() => setDestinationId(id)} />
         ))}
       </View>
-      {lines.map(line => <TransferLineRow key={line.productId} {...line} />)}
-      <AppText variant="caption" color="textSecondary">{t('inventory.transfer.costHint')}</AppText>
+      {lines.map(line => (
+        <TransferLineRow key={line.productId} {...line} />
+      ))}
+      <AppText variant="caption" color="textSecondary">
+        {t('inventory.transfer.costHint')}
+      </AppText>
       <AppButton
         label={t('inventory.transfer.submit')}
         detail={formatCost(t, totalCost)}
@@ -63,5 +69,9 @@ function TransferLineRow({ productId, quantity }: StockEntry): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const product = useProduct(productId);
-  return product && <SummaryRow label={getPrimaryName(product, language)} value={formatStock(t, quantity, product.sellMode)} />;
+  return (
+    product && (
+      <SummaryRow label={getPrimaryName(product, language)} value={formatStock(t, quantity, product.sellMode)} />
+    )
+  );
 }

@@ -31,8 +31,17 @@ export function VarianceList({ lines, note }: { lines: VarianceLine[]; note?: st
           <Card>
             <SummaryRow label={t('inventory.count.shortage')} value={formatCostChange(t, shortage)} />
             <SummaryRow label={t('inventory.count.surplus')} value={formatCostChange(t, surplus)} />
-            <SummaryRow isTotal label={t('inventory.count.variance')} value={formatCostChange(t, net)} valueColor={getVarianceColor(net)} />
-            {note ? <AppText variant="caption" color="textSecondary">{note}</AppText> : null}
+            <SummaryRow
+              isTotal
+              label={t('inventory.count.variance')}
+              value={formatCostChange(t, net)}
+              valueColor={getVarianceColor(net)}
+            />
+            {note ? (
+              <AppText variant="caption" color="textSecondary">
+                {note}
+              </AppText>
+            ) : null}
           </Card>
         </ListHeader>
       }
@@ -53,7 +62,13 @@ function VarianceRow({ productId, countedQuantity, variance, varianceCost }: Var
         counted: formatQuantity(countedQuantity, sellMode),
         expected: formatQuantity(countedQuantity - variance, sellMode),
       })}
-      trailing={<FigurePair quantityText={formatStockChange(t, variance, sellMode)} costText={formatCostChange(t, varianceCost)} color={getVarianceColor(variance)} />}
+      trailing={
+        <FigurePair
+          quantityText={formatStockChange(t, variance, sellMode)}
+          costText={formatCostChange(t, varianceCost)}
+          color={getVarianceColor(variance)}
+        />
+      }
     />
   );
 }

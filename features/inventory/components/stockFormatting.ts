@@ -7,7 +7,11 @@ import { forceLeftToRight } from '@/shared/utils/text';
 
 import type { StockWarning } from '../services/stockItems';
 
-export const WARNING_TONES: Record<StockWarning, 'warning' | 'error'> = { low: 'warning', empty: 'warning', negative: 'error' };
+export const WARNING_TONES: Record<StockWarning, 'warning' | 'error'> = {
+  low: 'warning',
+  empty: 'warning',
+  negative: 'error',
+};
 
 /** "1.250 kg" */
 export function formatStock(t: TFunction, quantity: Thousandths, sellMode: SellMode): string {

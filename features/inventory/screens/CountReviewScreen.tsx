@@ -24,7 +24,11 @@ export function CountReviewScreen({ navigation }: ScreenProps<'CountReview'>): R
     },
   });
   return (
-    <Screen title={t('inventory.count.review')} isScrollable={false} footer={<AppButton label={t('inventory.count.submit')} onPress={submit.run} />}>
+    <Screen
+      title={t('inventory.count.review')}
+      isScrollable={false}
+      footer={<AppButton label={t('inventory.count.submit')} onPress={submit.run} />}
+    >
       <VarianceList lines={lines} note={t('inventory.count.reviewNote')} />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { type ActiveDevice, createOfflineDevice } from '@/dev/standIns/offlineDevice';
+import { createCategory } from '@/features/catalog/services/categories';
 import type { Product } from '@/features/catalog/repositories/productRepository';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
 import { createOnlineDevice } from '@/tests/helpers/onlineDevice';
@@ -49,15 +50,7 @@ test('Next item saves the line and opens the next uncounted product', async () =
 });
 
 test('a category count lists only that category', async () => {
-  const categoryId = device.platform.crypto.generateId();
-  upsertCategory(device.database, {
-    id: categoryId,
-    nameAr: 'ورقيات',
-    nameEn: 'Greens',
-    sortOrder: 0,
-    isDeleted: false,
-    updatedAt: 0,
-  });
+  const categoryId = createCategory(device, device.actor, { nameAr: 'ورقيات', nameEn: 'Greens' }).id;
   addProduct(device, { nameAr: 'نعناع', nameEn: 'Mint', categoryId });
   await openStockTab(device, 'Count', 'Greens', 'Start count');
   expect(await screen.findByLabelText(/^Mint, In stock/)).toBeOnTheScreen();

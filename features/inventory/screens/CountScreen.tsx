@@ -26,7 +26,8 @@ export function CountScreen({ navigation }: ScreenProps<'Count'>): ReactNode {
   const [selectedProduct, setSelectedProduct] = useState<Product>();
   const discard = useAction(discardCount, { onSuccess: () => navigation.goBack() });
 
-  const isInScope = (product: Product) => !categoryId || product.categoryId === categoryId || quantities.has(product.id);
+  const isInScope = (product: Product) =>
+    !categoryId || product.categoryId === categoryId || quantities.has(product.id);
   const productCount = useProducts().filter(isInScope).length;
   const products = useProductSearch(query).filter(isInScope);
   const selectedIndex = products.findIndex(product => product.id === selectedProduct?.id);
@@ -46,7 +47,9 @@ export function CountScreen({ navigation }: ScreenProps<'Count'>): ReactNode {
     <Screen
       title={title}
       isScrollable={false}
-      actions={<IconAction icon="delete-outline" label={t('inventory.count.discard')} onPress={confirmDiscard} />}
+      actions={
+        <IconAction icon="delete-outline" label={t('inventory.count.discard')} onPress={() => void confirmDiscard()} />
+      }
       footer={
         <AppButton
           label={t('inventory.count.review')}
@@ -56,7 +59,13 @@ export function CountScreen({ navigation }: ScreenProps<'Count'>): ReactNode {
         />
       }
     >
-      <QuantityEntryList products={products} quantities={quantities} query={query} onChangeQuery={setQuery} onSelect={setSelectedProduct} />
+      <QuantityEntryList
+        products={products}
+        quantities={quantities}
+        query={query}
+        onChangeQuery={setQuery}
+        onSelect={setSelectedProduct}
+      />
       {selectedProduct && (
         <CountLineSheet
           product={selectedProduct}

@@ -35,7 +35,9 @@ export function CountsScreen({ navigation }: ScreenProps<'Counts'>): ReactNode {
   const lineCount = useCountLines().length;
   const { counts, query } = useCountHistory();
   const [categoryId, setCategoryId] = useState<string | null>(null);
-  const start = useAction(context => startCount(context, categoryId), { onSuccess: () => navigation.navigate('Count') });
+  const start = useAction(context => startCount(context, categoryId), {
+    onSuccess: () => navigation.navigate('Count'),
+  });
   const usedCategoryIds = new Set(useProducts().map(product => product.categoryId));
   const categories = useCategories().filter(category => usedCategoryIds.has(category.id));
   return (
@@ -59,9 +61,18 @@ export function CountsScreen({ navigation }: ScreenProps<'Counts'>): ReactNode {
             ) : (
               <Card title={t('inventory.count.scope')}>
                 <View role="radiogroup" aria-label={t('inventory.count.scope')} style={layout.wrappingRow}>
-                  <Chip label={t('inventory.count.allProducts')} isSelected={categoryId === null} onPress={() => setCategoryId(null)} />
+                  <Chip
+                    label={t('inventory.count.allProducts')}
+                    isSelected={categoryId === null}
+                    onPress={() => setCategoryId(null)}
+                  />
                   {categories.map(category => (
-                    <Chip key={category.id} label={getPrimaryName(category, language)} isSelected={category.id === categoryId} onPress={() => setCategoryId(category.id)} />
+                    <Chip
+                      key={category.id}
+                      label={getPrimaryName(category, language)}
+                      isSelected={category.id === categoryId}
+                      onPress={() => setCategoryId(category.id)}
+                    />
                   ))}
                 </View>
               </Card>
@@ -79,7 +90,22 @@ function EmptyHistory({ query }: { query: UseInfiniteQueryResult }): ReactNode {
   const { t } = useTranslation();
   if (query.isPending) return <QueryStatus query={query} />;
   if (query.isError) {
-    return <Notice isBanner tone="warning" icon="cloud-off-outline" text={t('inventory.count.historyUnavailable')} onPress={query.refetch} />;
+    return (
+      <Notice
+        isBanner
+        tone="warning"
+        icon="cloud-off-outline"
+        text={t('inventory.count.historyUnavailable')}
+        onPress={query.refetch}
+      />
+    );
   }
-  return <EmptyState tone="neutral" icon="clipboard-text-outline" title={t('inventory.count.noHistory')} message={t('inventory.count.noHistoryHint')} />;
+  return (
+    <EmptyState
+      tone="neutral"
+      icon="clipboard-text-outline"
+      title={t('inventory.count.noHistory')}
+      message={t('inventory.count.noHistoryHint')}
+    />
+  );
 }

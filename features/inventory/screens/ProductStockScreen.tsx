@@ -35,12 +35,30 @@ export function ProductStockScreen({ navigation, route }: ScreenProps<'ProductSt
       isScrollable={false}
       footer={
         <View style={layout.row}>
-          <AppButton variant="tonal" label={t('inventory.waste.title')} onPress={() => navigation.navigate('Waste', { productId })} style={layout.fill} />
-          <AppButton variant="tonal" label={t('inventory.count.countProduct')} onPress={() => setIsCounting(true)} style={layout.fill} />
+          <AppButton
+            variant="tonal"
+            label={t('inventory.waste.title')}
+            onPress={() => navigation.navigate('Waste', { productId })}
+            style={layout.fill}
+          />
+          <AppButton
+            variant="tonal"
+            label={t('inventory.count.countProduct')}
+            onPress={() => setIsCounting(true)}
+            style={layout.fill}
+          />
         </View>
       }
     >
-      {isDeviceOnly && <Notice isBanner tone="warning" icon="cloud-off-outline" text={t('inventory.history.deviceOnly')} onPress={query.refetch} />}
+      {isDeviceOnly && (
+        <Notice
+          isBanner
+          tone="warning"
+          icon="cloud-off-outline"
+          text={t('inventory.history.deviceOnly')}
+          onPress={query.refetch}
+        />
+      )}
       <FlashList
         data={moves}
         keyExtractor={move => move.key}
@@ -52,7 +70,16 @@ export function ProductStockScreen({ navigation, route }: ScreenProps<'ProductSt
           </ListHeader>
         }
         ListEmptyComponent={
-          query.isPending ? <QueryStatus query={query} /> : <EmptyState tone="neutral" icon="history" title={t('inventory.history.empty')} message={t('inventory.history.emptyHint')} />
+          query.isPending ? (
+            <QueryStatus query={query} />
+          ) : (
+            <EmptyState
+              tone="neutral"
+              icon="history"
+              title={t('inventory.history.empty')}
+              message={t('inventory.history.emptyHint')}
+            />
+          )
         }
         ListFooterComponent={isDeviceOnly ? null : <NextPageButton query={query} />}
       />

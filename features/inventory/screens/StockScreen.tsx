@@ -29,14 +29,19 @@ export function StockScreen(): ReactNode {
   const [filter, setFilter] = useState<StockFilter>('all');
   const allItems = useStockItems(useProducts());
   const matchingItems = useStockItems(useProductSearch(query));
-  const stockValue = formatCost(t, sumBy(allItems, item => item.value));
+  const stockValue = formatCost(
+    t,
+    sumBy(allItems, item => item.value)
+  );
   return (
     <Screen
       title={t('common.tabs.stock')}
       isScrollable={false}
       actions={
         <View accessible aria-label={`${t('inventory.stockValue')}: ${stockValue}`} style={styles.value}>
-          <AppText variant="caption" color="textSecondary">{t('inventory.stockValue')}</AppText>
+          <AppText variant="caption" color="textSecondary">
+            {t('inventory.stockValue')}
+          </AppText>
           <AppText variant="bodyStrong">{stockValue}</AppText>
         </View>
       }

@@ -43,7 +43,11 @@ export function TransferScreen(): ReactNode {
   if (destinations.length === 0) {
     return (
       <Screen title={t('inventory.transfer.title')}>
-        <EmptyState icon="store-outline" title={t('inventory.transfer.noBranches')} message={t('inventory.transfer.noBranchesHint')} />
+        <EmptyState
+          icon="store-outline"
+          title={t('inventory.transfer.noBranches')}
+          message={t('inventory.transfer.noBranchesHint')}
+        />
       </Screen>
     );
   }
@@ -60,7 +64,13 @@ export function TransferScreen(): ReactNode {
         />
       }
     >
-      <QuantityEntryList products={products} quantities={quantities} query={query} onChangeQuery={setQuery} onSelect={setSelectedProduct} />
+      <QuantityEntryList
+        products={products}
+        quantities={quantities}
+        query={query}
+        onChangeQuery={setQuery}
+        onSelect={setSelectedProduct}
+      />
       {selectedProduct && (
         <TransferLineSheet
           product={selectedProduct}
@@ -69,7 +79,14 @@ export function TransferScreen(): ReactNode {
           onClose={() => setSelectedProduct(undefined)}
         />
       )}
-      {isReviewing && <TransferReviewSheet lines={lines} destinations={destinations} onSent={finishTransfer} onClose={() => setIsReviewing(false)} />}
+      {isReviewing && (
+        <TransferReviewSheet
+          lines={lines}
+          destinations={destinations}
+          onSent={finishTransfer}
+          onClose={() => setIsReviewing(false)}
+        />
+      )}
     </Screen>
   );
 }

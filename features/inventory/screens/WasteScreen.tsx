@@ -41,7 +41,9 @@ export function WasteScreen({ route }: ScreenProps<'Waste'>): ReactNode {
         onSelect={product => setProductId(product.id)}
         formatValue={product => formatStock(t, levels.get(product.id)?.quantity ?? 0, product.sellMode)}
       />
-      {selectedProduct && <WasteSheet product={selectedProduct} onRecorded={showRecordedWaste} onClose={() => setProductId(undefined)} />}
+      {selectedProduct && (
+        <WasteSheet product={selectedProduct} onRecorded={showRecordedWaste} onClose={() => setProductId(undefined)} />
+      )}
     </Screen>
   );
 }

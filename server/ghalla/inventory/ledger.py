@@ -75,20 +75,13 @@ class Ledger:
 
     def post_moves(self, moves: Sequence[NewMove]) -> list[StockMove]:
         """Return one row for each of moves, without the adjustments that they cause."""
-        source = self._source
-        next_counts = self._find_next_counts(list(self.levels), source.occurred_at)
-        rows = []
-        for move in moves:
-            unit_cost = self.levels[move.product_id].average_cost
-            if next_count := next_counts.get(move.product_id):
-                # The counted quantity already reflects the move, which was booked as variance.
-                self._add_variance(next_count, -move.quantity)
-                unit_cost = next_count.unit_cost
-            if move.cost is None:
-                rows.append(self._append_move(source, move, round_money(move.quantity * unit_cost)))
-            else:
-                rows.append(self._append_costed_move(move))
-        return rows
+        next_counts = self._find_next_counts(list(self.levels), self._source.occurred_at)
+        return [
+            self._post_late_move(move, next_counts[move.product_id])
+            if move.product_id in next_counts
+            else self._post_move(move, self.levels[move.product_id].average_cost)
+            for move in moves
+        ]
 
     def post_variance(self, line: StockCountLine, variance: Decimal) -> None:
         """Post a new count line. A later count of the product keeps its counted quantity."""
@@ -135,8 +128,23 @@ class Ledger:
         source = replace(self._source, reference_id=line.count_id, occurred_at=line.counted_at)
         self._append_move(source, NewMove(line.product_id, MoveType.COUNT_ADJUST, quantity), cost)
 
-    def _append_costed_move(self, move: NewMove) -> StockMove:
+    def _post_late_move(self, move: NewMove, next_count: StockCountLine) -> StockMove:
+        """The counted quantity already reflects move, which was booked as variance."""
+        level = self.levels[move.product_id]
+        previous_average_cost = level.average_cost
+        self._add_variance(next_count, -move.quantity)
+        row = self._post_move(move, next_count.unit_cost)
+        if level.average_cost != previous_average_cost:
+            # The new average applies to the count, and to the late sales that follow the receipt.
+            next_count.unit_cost = level.average_cost
+            if next_count.variance:
+                self._add_variance(next_count, ZERO)
+        return row
+
+    def _post_move(self, move: NewMove, default_unit_cost: Decimal) -> StockMove:
         source, level = self._source, self.levels[move.product_id]
+        if move.cost is None:
+            return self._append_move(source, move, round_money(move.quantity * default_unit_cost))
         receipts = RECEIPTS_ADAPTER.validate_python(level.recent_receipts)
         valuation = apply_move(
             Balance(level.quantity, level.average_cost, receipts),

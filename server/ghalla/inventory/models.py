@@ -103,7 +103,7 @@ class StockCountLine(StoreRow):
     counted_at: Mapped[datetime]
     counted_quantity: Mapped[QuantityColumn]
     unit_cost: Mapped[MoneyColumn]
-    """The average cost when the count was posted."""
+    """The average cost when the count, or a receipt that precedes it, was last posted."""
     variance: Mapped[QuantitySumColumn]
     """The sum of the line's count_adjust moves, so it changes when an earlier move arrives."""
     variance_cost: Mapped[MoneySumColumn]

@@ -73,6 +73,14 @@ def test_late_purchase_changes_the_average_but_not_the_counted_quantity(shop, de
     assert read_level(shop, product) == ("100.000", "4.00")
 
 
+def test_late_sale_after_a_late_purchase_is_valued_at_the_new_average(shop, device, product):
+    count_id = count_stock(device, product, "94.000", hour=11)
+    receive_stock(shop, product, "50", "250.00", hour=9)
+    sale = device.sell_product(product, "5.000", occurred_at=get_instant(10))
+    assert sum_moves(shop, reference_id=sale["payload"]["id"]) == ("-5.000", "-20.00")
+    assert sum_moves(shop, reference_id=count_id) == ("-1.000", "-4.00")
+
+
 def test_count_dated_in_the_future_does_not_absorb_later_sales(shop, device, product):
     count_stock(device, product, "45.000", hour=1000)
     device.sell_product(product, "5.000")

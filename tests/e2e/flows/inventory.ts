@@ -5,7 +5,7 @@ import type { AppPage } from '../support/AppPage';
 
 /** Matches the label `text`, alone or followed by a row's or button's details. */
 export function matchLabel(text: string): RegExp {
-  return new RegExp(`^${text.replace(/[()]/g, '\\$&')}($|[,،] )`);
+  return new RegExp(`^${text.replace(/[()]/g, '\\$&')}($|, )`);
 }
 
 /** The tab's label includes its badge. */
