@@ -27,8 +27,9 @@ let devices: OnlineDevice[];
 beforeAll(async () => {
   const firstDevice = await createOnlineDevice();
   const { contact } = firstDevice;
+  const secondDevice = await createOnlineDevice({ contact });
   const branchId = await addOnlineBranch(firstDevice);
-  devices = [firstDevice, await createOnlineDevice({ contact }), await createOnlineDevice({ contact, branchId })];
+  devices = [firstDevice, secondDevice, await createOnlineDevice({ contact, branchId })];
   await syncAllDevices();
 });
 
