@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useHasRole } from '@/features/auth/hooks/useMember';
 import { Notice } from '@/shared/components/Notice';
-import { useServices } from '@/shared/context/useServices';
-import { documents } from '@/shared/database/schema/invoicing';
-import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
-import { HOUR_MS } from '@/shared/utils/dates';
+import { useStackNavigation } from '@/shared/navigation/routes';
 
-import { findOldestPendingTime } from '../repositories/documentRepository';
-
-const OVERDUE_AGE_MS = 20 * HOUR_MS;
+import { useTaxAlert } from '../hooks/useTaxAlert';
+import { ClockWarningBanner } from './ClockWarningBanner';
 
 export function TaxBanner(): ReactNode {
   const { t } = useTranslation();
-  const now = useServices().platform.clock.getTime();
-  const oldestPendingTime = useLiveQuery([documents], findOldestPendingTime) ?? now;
-  if (now - oldestPendingTime < OVERDUE_AGE_MS) return null;
-  return <Notice isBanner tone="warning" text={t('onboarding.banner.overdue')} />;
+  const navigation = useStackNavigation();
+  const isManager = useHasRole('manager');
+  const alert = useTaxAlert();
+  const text = alert && t(`onboarding.alerts.${alert}`);
+  return (
+    <>
+      <ClockWarningBanner />
+      <Notice
+        isBanner
+        tone={alert === 'overdue' || alert === 'certificateExpiring' ? 'warning' : 'error'}
+        text={text && !isManager ? t('onboarding.tellManager', { alert: text }) : text}
+        onPress={isManager ? () => navigation.navigate('TaxStatus') : undefined}
+      />
+    </>
+  );
 }

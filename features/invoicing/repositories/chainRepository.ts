@@ -15,7 +15,10 @@ export function getChain(database: Database): SigningChain {
 }
 
 /** Keeps lastInvoiceSerial, because invoice numbers continue under a new certificate. */
-export function replaceChain(database: Database, chain: Omit<SigningChain, 'lastInvoiceSerial'>): void {
+export function replaceChain(
+  database: Database,
+  chain: Omit<SigningChain, 'lastInvoiceSerial' | 'latestSigningTime'>
+): void {
   database.insert(signingChains).values(chain).onConflictDoUpdate({ target: signingChains.deviceId, set: chain }).run();
 }
 

@@ -2,6 +2,7 @@
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import type { Database } from '@/shared/database/database';
+import { estimateServerTime } from '@/shared/database/syncState';
 import { RuleError } from '@/shared/utils/errors';
 
 import { getChain, updateChain } from '../repositories/chainRepository';
@@ -40,16 +41,22 @@ export function issueDocument(
     icv: chain.lastIcv + 1,
     previousHash: chain.lastInvoiceHash,
   };
-  const signed = signInvoice({ ...content, seller }, position, loadSigner(context, chain), platform.clock.getTime());
+  const signedAt = platform.clock.getTime();
+  const signed = signInvoice({ ...content, seller }, position, loadSigner(context, chain), signedAt);
   insertDocument(database, {
     id: position.documentId,
     icv: position.icv,
     saleId,
     invoiceNumber: content.invoiceNumber,
     issuedAt: content.issuedAt,
+    effectiveAt: estimateServerTime(context),
     seller,
     ...signed,
   });
-  updateChain(database, { lastIcv: position.icv, lastInvoiceHash: signed.invoiceHash });
+  updateChain(database, {
+    lastIcv: position.icv,
+    lastInvoiceHash: signed.invoiceHash,
+    latestSigningTime: Math.max(chain.latestSigningTime, signedAt),
+  });
   return signed.xml;
 }

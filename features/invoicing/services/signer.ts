@@ -2,7 +2,7 @@ import { getDevice } from '@/features/auth/repositories/deviceRepository';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { RuleError } from '@/shared/utils/errors';
 
-import { replaceChain, type SigningChain } from '../repositories/chainRepository';
+import { findChain, replaceChain, type SigningChain } from '../repositories/chainRepository';
 import { parseCertificate } from './certificate';
 import { findPrivateKey, generatePrivateKey, savePrivateKey, signMessage } from './signingKey';
 import { INITIAL_PREVIOUS_HASH, type Signer } from './signInvoice';
@@ -35,6 +35,12 @@ export function loadSigner(context: ServiceContext, { keyId, certificate }: Sign
   const signer = { keyId, privateKey, certificate: parseCertificate(certificate) };
   signerCache.set(context, signer);
   return signer;
+}
+
+/** False for a database restored without the keystore, or after the system has wiped the keystore. */
+export function canSign(context: ServiceContext, keyId = findChain(context.database)?.keyId): boolean {
+  if (keyId === undefined) return false;
+  return signerCache.get(context)?.keyId === keyId || findPrivateKey(context.platform, keyId) !== undefined;
 }
 
 /** The first signature precomputes the curve's tables. This moves that delay away from the first sale. */

@@ -2,6 +2,7 @@ import { secp256k1 } from '@noble/curves/secp256k1.js';
 import { base64 } from '@scure/base';
 
 import type { PlatformServices } from '@/shared/platform/PlatformServices';
+import { logger } from '@/shared/utils/logger';
 
 const SEED_LENGTH = 48;
 
@@ -27,6 +28,16 @@ export function savePrivateKey({ crypto, secureStorage }: PlatformServices, priv
 }
 
 export function findPrivateKey({ secureStorage }: PlatformServices, keyId: string): Uint8Array | undefined {
-  const text = secureStorage.getItem(`signingKey.${keyId}`);
-  return text ? base64.decode(text) : undefined;
+  try {
+    const text = secureStorage.getItem(`signingKey.${keyId}`);
+    return text ? base64.decode(text) : undefined;
+  } catch (error) {
+    // Android throws when the keystore can no longer decrypt an entry.
+    logger.error(`Cannot read keyId=${keyId}`, error);
+    return undefined;
+  }
+}
+
+export function deletePrivateKey({ secureStorage }: PlatformServices, keyId: string): Promise<void> {
+  return secureStorage.removeItem(`signingKey.${keyId}`);
 }

@@ -2,6 +2,7 @@ import type { InvoiceContent, InvoiceLine } from '@/features/invoicing/services/
 import { INITIAL_PREVIOUS_HASH, type Signer, signInvoice } from '@/features/invoicing/services/signInvoice';
 import type { Seller } from '@/shared/database/schema/invoicing';
 import type { PlatformServices } from '@/shared/platform/PlatformServices';
+import type { Instant } from '@/shared/utils/dates';
 
 const DOCUMENT_TYPES = ['invoice', 'credit_note', 'debit_note'] as const;
 const SAMPLE_LINE: InvoiceLine = {
@@ -15,8 +16,12 @@ const SAMPLE_LINE: InvoiceLine = {
 const SAMPLE_CORRECTION = { originalInvoiceNumber: 'COMPLIANCE-1', reason: 'فحص الامتثال | Compliance check' };
 
 /** The three test documents that ZATCA requires before it issues a production certificate. They are not sales. */
-export function signComplianceDocuments(platform: PlatformServices, seller: Seller, signer: Signer): string[] {
-  const issuedAt = platform.clock.getTime();
+export function signComplianceDocuments(
+  platform: PlatformServices,
+  seller: Seller,
+  signer: Signer,
+  issuedAt: Instant
+): string[] {
   let previousHash = INITIAL_PREVIOUS_HASH;
   return DOCUMENT_TYPES.map((type, index) => {
     const icv = index + 1;

@@ -1,6 +1,8 @@
 import { applyCatalogChanges } from '@/features/catalog/services/applyCatalogChanges';
 import { applyInventoryChanges } from '@/features/inventory/services/applyInventoryChanges';
+import { markDecisionsForUpload } from '@/features/invoicing/repositories/documentRepository';
 import { applyZatcaChanges } from '@/features/invoicing/services/applyZatcaChanges';
+import { signRequestedReplacements } from '@/features/onboarding/services/replaceDocument';
 import { applyPurchasingChanges } from '@/features/purchasing/services/applyPurchasingChanges';
 import { applyStoreChanges } from '@/features/stores/services/applyStoreChanges';
 import type { PullPage } from '@/shared/api/types';
@@ -17,7 +19,10 @@ export function applyPullPage(context: ServiceContext, page: PullPage): void {
   runTransaction(database, () => {
     // A new epoch means that the server was restored from a backup, and may lack what it had acknowledged.
     const previousEpoch = findSyncState(database)?.epoch ?? page.epoch;
-    if (previousEpoch !== page.epoch) requeueRecords(database, 'acknowledged');
+    if (previousEpoch !== page.epoch) {
+      requeueRecords(database, 'acknowledged');
+      markDecisionsForUpload(database);
+    }
     saveSyncState(database, {
       cursor: page.cursor,
       epoch: page.epoch,
@@ -30,4 +35,6 @@ export function applyPullPage(context: ServiceContext, page: PullPage): void {
     applyPurchasingChanges(context, page);
     applyZatcaChanges(context, page);
   });
+  // A later page could still hold the corrected seller or item data.
+  if (!page.has_more) signRequestedReplacements(context);
 }

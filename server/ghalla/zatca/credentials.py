@@ -2,13 +2,21 @@
 
 import base64
 import hmac
+from uuid import UUID
 
-from cryptography.fernet import Fernet
+from cryptography.fernet import Fernet, InvalidToken
+from sqlalchemy import select
+from sqlalchemy.orm import Session
 
 from ghalla.config import Settings
 from ghalla.devices.models import Device
-from ghalla.zatca.client import Credentials
+from ghalla.zatca.client import Credentials, ZatcaRefusedError
 from ghalla.zatca.models import Csid, CsidType
+
+
+def find_latest_csid(session: Session, device_id: UUID, **filters: object) -> Csid | None:
+    statement = select(Csid).filter_by(device_id=device_id, **filters)
+    return session.scalar(statement.order_by(Csid.created_at.desc()).limit(1))
 
 
 def encrypt_credentials(
@@ -25,7 +33,12 @@ def encrypt_credentials(
 
 
 def decrypt_credentials(settings: Settings, csid: Csid) -> Credentials:
-    secret = _create_cipher(settings).decrypt(csid.encrypted_secret).decode()
+    try:
+        secret = _create_cipher(settings).decrypt(csid.encrypted_secret).decode()
+    except InvalidToken:
+        # The remedy is that of revoked credentials: the device obtains new ones.
+        message = f"csid_id={csid.id} was encrypted under another secret_key"
+        raise ZatcaRefusedError("invalid_credentials", message) from None
     return Credentials(csid.certificate, secret, csid.request_id)
 
 

@@ -8,10 +8,15 @@ import httpx
 
 from ghalla.errors import GhallaError
 from ghalla.schemas import clean_text
-from ghalla.zatca.client import Credentials, ZatcaMessage, ZatcaRefusedError, ZatcaUnavailableError
+from ghalla.zatca.client import (
+    MAX_MESSAGE_COUNT,
+    Credentials,
+    ZatcaMessage,
+    ZatcaRefusedError,
+    ZatcaUnavailableError,
+)
 from ghalla.zatca.verification import load_certificate
 
-MAX_MESSAGE_COUNT = 50
 MAX_MESSAGE_LENGTH = 1000
 TRANSIENT_STATUSES = {HTTPStatus.REQUEST_TIMEOUT, HTTPStatus.TOO_MANY_REQUESTS}
 ERROR_CODES_BY_STATUS: dict[int, str] = {

@@ -5,12 +5,36 @@ from typing import Any
 from sqlalchemy import select
 
 from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordHandler
+from ghalla.devices.records import ChangeQueries, RecordContext, RecordHandler
 from ghalla.schemas import Schema
+from ghalla.stores.audit import AuditAction
+from ghalla.stores.permissions import Permission
 from ghalla.zatca.models import Submission
-from ghalla.zatca.schemas import DocumentState
+from ghalla.zatca.resubmission import ingest_replacement
+from ghalla.zatca.schemas import ClockWarningRecord, DocumentState, ReplacementRecord
 
-RECORD_HANDLERS: list[RecordHandler[Any]] = []
+
+def log_clock_warning(context: RecordContext, record: ClockWarningRecord) -> None:
+    warning = record.payload
+    context.add_audit_entry(
+        AuditAction.CLOCK_WARNING,
+        context.device.label,
+        old_value=warning.reference_time,
+        new_value=warning.device_time,
+        cause=warning.reason,
+        status="confirmed" if warning.is_confirmed else "raised",
+    )
+
+
+RECORD_HANDLERS: list[RecordHandler[Any]] = [
+    RecordHandler(
+        ReplacementRecord,
+        Permission.SELL,
+        ingest_replacement,
+        get_invoice_number=lambda record: record.payload.invoice_number,
+    ),
+    RecordHandler(ClockWarningRecord, Permission.SELL, log_clock_warning),
+]
 
 
 class ZatcaChanges(Schema):

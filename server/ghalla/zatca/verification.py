@@ -31,6 +31,7 @@ DEBIT_NOTE_TYPE_CODE = "383"
 
 SIGNATURE_PATH = "ext:UBLExtensions//ds:Signature"
 REFERENCE_PATH = "cac:AdditionalDocumentReference[cbc:ID='{}']"
+BILLING_REFERENCE_PATH = "cac:BillingReference/cac:InvoiceDocumentReference/cbc:ID"
 UNHASHED_PATHS = ("ext:UBLExtensions", "cac:Signature", REFERENCE_PATH.format("QR"))
 
 
@@ -39,6 +40,8 @@ class VerifiedDocument(SignedDocument):
     certificate: str
     type_code: str
     invoice_number: str
+    original_invoice_number: str | None
+    """The invoice that a credit or debit note corrects."""
     icv: int
     previous_hash: str
     issued_at: datetime
@@ -95,6 +98,7 @@ def _read_fields(root: etree._Element, xml: bytes) -> VerifiedDocument:
         certificate=_get_text(root, f"{SIGNATURE_PATH}/ds:KeyInfo//ds:X509Certificate"),
         type_code=_get_text(root, "cbc:InvoiceTypeCode"),
         invoice_number=_get_text(root, "cbc:ID"),
+        original_invoice_number=root.findtext(BILLING_REFERENCE_PATH, namespaces=NAMESPACES),
         icv=int(_get_text(root, f"{REFERENCE_PATH.format('ICV')}/cbc:UUID")),
         previous_hash=_get_text(root, f"{REFERENCE_PATH.format('PIH')}/cac:Attachment/*"),
         issued_at=datetime.fromisoformat(issue_time).replace(tzinfo=SAUDI_TIME_ZONE),

@@ -1,29 +1,27 @@
-"""The worker that reports archived documents to ZATCA."""
+"""The worker that reports archived documents to ZATCA. Any number of instances can run."""
 
+from concurrent.futures import Future, ThreadPoolExecutor
 from dataclasses import dataclass
-from datetime import timedelta
 from threading import Event
 
 import structlog
-from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
-from ghalla.clock import get_current_time
 from ghalla.config import Settings
 from ghalla.database import SessionFactory
+from ghalla.errors import GhallaError
 from ghalla.stores.versioning import lock_store
-from ghalla.zatca.client import (
-    SignedDocument,
-    ZatcaClient,
-    ZatcaRefusedError,
-    ZatcaUnavailableError,
-)
-from ghalla.zatca.credentials import decrypt_credentials
-from ghalla.zatca.models import Submission, ZatcaState
+from ghalla.zatca import reporting_queue
+from ghalla.zatca.client import SignedDocument, ValidationResult, ZatcaClient
+from ghalla.zatca.credentials import decrypt_credentials, find_latest_csid
+from ghalla.zatca.models import Csid, CsidType, ReportingFault, Submission, ZatcaState
+from ghalla.zatca.prior_decisions import find_prior_decision
 
 POLL_INTERVAL_SECONDS = 0.5
-FIRST_RETRY_DELAY = timedelta(minutes=1)
-MAX_BACKOFF_EXPONENT = 4
+MAX_CONCURRENT_REQUESTS = 32
+FAULTS_BY_ERROR_CODE = {fault.value: fault for fault in ReportingFault}
+
+Outcome = ValidationResult | ReportingFault
 
 logger = structlog.get_logger()
 
@@ -35,52 +33,80 @@ class ReportingWorker:
     zatca_client: ZatcaClient
 
     def run_until_stopped(self, stop_event: Event) -> None:
-        while not stop_event.is_set():
-            try:
-                if self.report_next_document():
-                    continue
-            except Exception:
-                logger.exception("reporting_failed")
-            stop_event.wait(POLL_INTERVAL_SECONDS)
+        """Return once stop_event is set and the requests in flight have ended."""
+        tasks: list[Future[None]] = []
+        with ThreadPoolExecutor(MAX_CONCURRENT_REQUESTS, "zatca-report") as executor:
+            while not stop_event.is_set():
+                tasks = [task for task in tasks if not task.done()]
+                if len(tasks) < MAX_CONCURRENT_REQUESTS and (csid := self._claim_queue()):
+                    tasks.append(executor.submit(self._drain_queues, csid, stop_event))
+                else:
+                    stop_event.wait(POLL_INTERVAL_SECONDS)
 
     def report_next_document(self) -> bool:
-        """Send the document that has been due longest. Return False if none is due."""
+        """Serve one queue once, on the calling thread. Return False if none is due."""
+        csid = self._claim_queue()
+        if csid is not None:
+            self._serve_queue(csid)
+        return csid is not None
+
+    def _claim_queue(self) -> Csid | None:
+        try:
+            with self.session_factory.begin() as session:
+                return reporting_queue.claim_queue(session)
+        except Exception:
+            logger.exception("queue_claim_failed")
+            return None
+
+    def _drain_queues(self, claimed_csid: Csid, stop_event: Event) -> None:
+        try:
+            self._serve_queue(claimed_csid)
+            while not stop_event.is_set() and self.report_next_document():
+                pass
+        except Exception:
+            logger.exception("reporting_failed")
+
+    def _serve_queue(self, csid: Csid) -> None:
+        lease_expires_at = csid.next_report_at
         with self.session_factory() as session:
-            submission = _claim_submission(session)
-            if submission is None:
-                return False
-            document = submission.document
-            credentials = decrypt_credentials(self.settings, document.csid)
-            signed_document = SignedDocument(str(document.id), document.invoice_hash, document.xml)
+            session.add(csid)
+            submission = reporting_queue.find_due_submission(session, csid)
+            outcome = self._obtain_outcome(session, csid, submission) if submission else None
+            lock_store(session, csid.store_id)
+            # If the request outlasted the lease, another worker may have taken over the queue.
+            if submission and outcome and submission.state is ZatcaState.PENDING:
+                _save_outcome(session, submission, outcome)
+            if csid.next_report_at == lease_expires_at:
+                reporting_queue.release_queue(session, csid, isinstance(outcome, ReportingFault))
             session.commit()
-            try:
-                result = self.zatca_client.report_invoice(credentials, signed_document)
-            except (ZatcaUnavailableError, ZatcaRefusedError) as error:
-                logger.warning("report_deferred", document_id=str(document.id), code=error.code)
-                return True
-            lock_store(session, submission.store_id)
-            submission.state = ZatcaState.REPORTED if result.is_accepted else ZatcaState.REJECTED
-            submission.messages = [message.model_dump() for message in result.messages]
-            session.commit()
-            return True
+
+    def _obtain_outcome(self, session: Session, csid: Csid, submission: Submission) -> Outcome:
+        if prior_decision := find_prior_decision(session, submission):
+            return prior_decision
+        document = submission.document
+        signed_document = SignedDocument(str(document.id), document.invoice_hash, document.xml)
+        latest_csid = find_latest_csid(session, csid.device_id, type=CsidType.PRODUCTION) or csid
+        session.commit()  # Release the connection before the network call.
+        outcome = self._send_document(csid, signed_document)
+        if outcome is ReportingFault.INVALID_CREDENTIALS and latest_csid is not csid:
+            return self._send_document(latest_csid, signed_document)
+        return outcome
+
+    def _send_document(self, csid: Csid, document: SignedDocument) -> Outcome:
+        log = logger.bind(document_id=document.uuid, device_id=str(csid.device_id))
+        try:
+            credentials = decrypt_credentials(self.settings, csid)
+            return self.zatca_client.report_invoice(credentials, document)
+        except GhallaError as error:
+            log.warning("report_deferred", fault=error.code, detail=error.message)
+            return FAULTS_BY_ERROR_CODE.get(error.code, ReportingFault.CONFIGURATION)
+        except Exception:
+            log.exception("report_failed")
+            return ReportingFault.CONFIGURATION
 
 
-def _claim_submission(session: Session) -> Submission | None:
-    """Schedule the retry before the attempt, so that a killed worker leaves nothing to clean up."""
-    now = get_current_time()
-    submission = session.scalar(
-        select(Submission)
-        .where(Submission.state == ZatcaState.PENDING, Submission.next_attempt_at <= now)
-        .order_by(Submission.next_attempt_at)
-        .limit(1)
-        .with_for_update(skip_locked=True)
-    )
-    if submission is not None:
-        retry_delay = FIRST_RETRY_DELAY * 2 ** min(submission.attempt_count, MAX_BACKOFF_EXPONENT)
-        # A Core update leaves the version alone: devices do not pull the retry schedule.
-        session.execute(
-            update(Submission)
-            .filter_by(document_id=submission.document_id)
-            .values(attempt_count=Submission.attempt_count + 1, next_attempt_at=now + retry_delay)
-        )
-    return submission
+def _save_outcome(session: Session, submission: Submission, outcome: Outcome) -> None:
+    if isinstance(outcome, ReportingFault):
+        reporting_queue.save_fault(submission, outcome)
+    else:
+        reporting_queue.save_decision(session, submission, outcome)

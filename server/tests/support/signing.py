@@ -49,14 +49,27 @@ class Signer:
         )
         return csr.public_bytes(serialization.Encoding.PEM).decode()
 
-    def sign_document(self, invoice_number, total, type_code="388", issued_at=None, street="Olaya"):
+    def sign_document(
+        self,
+        invoice_number,
+        total,
+        type_code="388",
+        issued_at=None,
+        street="Olaya",
+        original_invoice_number=None,
+    ):
         self.icv += 1
         issue_time = (issued_at or get_current_time()).astimezone(SAUDI_TIME_ZONE)
+        billing_reference = (
+            f"<cac:BillingReference><cac:InvoiceDocumentReference><cbc:ID>{original_invoice_number}"
+            "</cbc:ID></cac:InvoiceDocumentReference></cac:BillingReference>"
+        )
         body = (
             f"<cbc:ID>{invoice_number}</cbc:ID><cbc:UUID>{uuid4()}</cbc:UUID>"
             f"<cbc:IssueDate>{issue_time:%Y-%m-%d}</cbc:IssueDate>"
             f"<cbc:IssueTime>{issue_time:%H:%M:%S}</cbc:IssueTime>"
             f"<cbc:InvoiceTypeCode>{type_code}</cbc:InvoiceTypeCode>"
+            f"{billing_reference if original_invoice_number else ''}"
             f"<cac:AdditionalDocumentReference><cbc:ID>ICV</cbc:ID><cbc:UUID>{self.icv}</cbc:UUID>"
             "</cac:AdditionalDocumentReference>"
             "<cac:AdditionalDocumentReference><cbc:ID>PIH</cbc:ID><cac:Attachment>"
