@@ -1,4 +1,4 @@
-import { and, count, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Schemas } from '@/shared/api/types';
 import type { Database } from '@/shared/database/database';
@@ -66,6 +66,7 @@ export function saveDocumentState(database: Database, change: Schemas['DocumentS
       zatcaState: change.state,
       messages: change.messages,
       fault: change.fault,
+      awaitedInvoiceNumber: change.awaited_invoice_number,
       effectiveAt: decodeInstant(change.effective_at),
       task: change.is_resubmission_requested ? 'replace' : null,
     })
@@ -74,7 +75,11 @@ export function saveDocumentState(database: Database, change: Schemas['DocumentS
 }
 
 export function markDocumentReplaced(database: Database, documentId: string): void {
-  database.update(documents).set({ isReplaced: true, task: null }).where(eq(documents.id, documentId)).run();
+  database
+    .update(documents)
+    .set({ isReplaced: true, task: sql`nullif(${documents.task}, 'replace')` })
+    .where(eq(documents.id, documentId))
+    .run();
 }
 
 /** The pull that follows a restore clears the mark of each decision that the server still has. */

@@ -84,6 +84,7 @@ async function compressDeviceArchive(
     // Compression runs on the JavaScript thread. Yielding keeps the screen responsive.
     await new Promise(resolve => setTimeout(resolve));
   }
+  zip.end();
   return concatBytes(...chunks);
 }
 

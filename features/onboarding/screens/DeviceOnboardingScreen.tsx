@@ -1,33 +1,28 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
-import { useIsOnboarded } from '@/features/invoicing/hooks/useIsOnboarded';
+import { useHasRole } from '@/features/auth/hooks/useMember';
+import { useSigningState } from '@/features/invoicing/hooks/useIsOnboarded';
+import { useStoreDetails } from '@/features/stores/hooks/useStoreDetails';
 import { AppButton } from '@/shared/components/AppButton';
-import { AppText } from '@/shared/components/AppText';
-import { Card } from '@/shared/components/Card';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { FormTextField } from '@/shared/components/FormTextField';
-import { Notice } from '@/shared/components/Notice';
 import { Screen } from '@/shared/components/Screen';
 import { useAction } from '@/shared/hooks/useAction';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { sixDigitField } from '@/shared/utils/fields';
 
+import { OtpFormScreen } from '../components/OtpFormScreen';
 import { onboardDevice } from '../services/onboardDevice';
-
-const otpSchema = z.object({ otp: sixDigitField });
 
 export function DeviceOnboardingScreen({ navigation }: ScreenProps<'DeviceOnboarding'>): ReactNode {
   const { t } = useTranslation();
-  const isOnboarded = useIsOnboarded();
-  const form = useForm({ resolver: zodResolver(otpSchema), defaultValues: { otp: '' } });
+  const signingState = useSigningState();
+  const { crNumber } = useStoreDetails();
+  const isOwner = useHasRole('owner');
   const action = useAction(onboardDevice, { hasInlineError: true });
   const showCheckout = () => navigation.popTo('Tabs', { screen: 'Checkout' });
+  const postponeButton = <AppButton variant="text" label={t('onboarding.postpone')} onPress={showCheckout} />;
 
-  if (isOnboarded) {
+  if (signingState === 'ready') {
     return (
       <Screen
         title={t('onboarding.title')}
@@ -37,30 +32,34 @@ export function DeviceOnboardingScreen({ navigation }: ScreenProps<'DeviceOnboar
       </Screen>
     );
   }
-
-  const footer = (
-    <>
-      <AppButton
-        label={t('onboarding.submit')}
-        isLoading={action.isPending}
-        onPress={form.handleSubmit(({ otp }) => action.run(otp))}
-      />
-      <AppButton variant="text" label={t('onboarding.postpone')} onPress={showCheckout} />
-    </>
-  );
-  return (
-    <Screen title={t('onboarding.title')} footer={footer}>
-      <Card title={t('onboarding.stepsTitle')}>
-        <AppText color="textSecondary">{t('onboarding.steps')}</AppText>
-        <FormTextField
-          form={form}
-          name="otp"
-          label={t('onboarding.otp')}
-          hint={t('onboarding.otpHint')}
-          keyboardType="number-pad"
+  if (crNumber === null) {
+    const footer = (
+      <>
+        {isOwner && (
+          <AppButton label={t('onboarding.crNumber.add')} onPress={() => navigation.navigate('StoreDetails')} />
+        )}
+        {postponeButton}
+      </>
+    );
+    return (
+      <Screen title={t('onboarding.title')} footer={footer}>
+        <EmptyState
+          tone="warning"
+          icon="card-account-details-outline"
+          title={t('onboarding.crNumber.title')}
+          message={t(isOwner ? 'onboarding.crNumber.message' : 'onboarding.serverErrors.cr_number_required')}
         />
-      </Card>
-      <Notice tone="error" text={action.errorText} />
-    </Screen>
+      </Screen>
+    );
+  }
+  return (
+    <OtpFormScreen
+      title={t('onboarding.title')}
+      instructions={t('onboarding.steps')}
+      warningText={signingState === 'keyLost' ? t('onboarding.keyLost') : undefined}
+      submitLabel={t('onboarding.submit')}
+      action={action}
+      secondaryButton={postponeButton}
+    />
   );
 }

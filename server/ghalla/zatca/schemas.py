@@ -52,6 +52,8 @@ class DocumentState(Schema):
     state: ZatcaState
     messages: list[ZatcaMessage]
     fault: ReportingFault | None
+    awaited_invoice_number: str | None
+    """Set on a credit note until its invoice is reported."""
     effective_at: datetime
     """The issue time, corrected if it was impossible. A replacement is issued at this time."""
     is_resubmission_requested: bool
@@ -63,7 +65,6 @@ class TaxDocument(DocumentState):
     is_credit_note: bool
     issued_at: datetime
     total: MoneySum
-    awaited_invoice_number: str | None
     branch_id: UUID
     device_label: str
     is_device_retired: bool

@@ -87,7 +87,6 @@ def _describe_document(submission: Submission) -> TaxDocument:
         is_credit_note=document.type_code == CREDIT_NOTE_TYPE_CODE,
         issued_at=document.issued_at,
         total=document.total,
-        awaited_invoice_number=submission.awaited_invoice_number,
         branch_id=device.branch_id,
         device_label=device.label,
         is_device_retired=device.retired_at is not None,

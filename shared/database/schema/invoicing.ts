@@ -45,6 +45,7 @@ export const documents = sqliteTable(
     effectiveAt: integer().notNull(),
     zatcaState: text().$type<Schemas['ZatcaState']>().notNull().default('pending'),
     messages: text({ mode: 'json' }).$type<Schemas['ZatcaMessage'][]>().notNull().default([]),
+    awaitedInvoiceNumber: text(),
     fault: text().$type<Schemas['ReportingFault']>(),
     /**
      * What the device still has to do: sign a replacement that a manager asked for, or send ZATCA's decision to a
