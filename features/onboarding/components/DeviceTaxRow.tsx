@@ -59,7 +59,7 @@ function listProblems(t: TFunction, device: DeviceTaxStatus, now: Instant): Noti
     tone: fault === 'zatca_unavailable' ? 'warning' : 'error',
     text: t(`onboarding.faults.${fault}`),
   }));
-  const pendingSince = decodeOptionalInstant(device.oldest_pending_at);
+  const pendingSince = decodeOptionalInstant(device.oldest_pending_at ?? null);
   if (pendingSince !== null && isOverdue(pendingSince, now)) {
     problems.push({ tone: 'warning', text: t('onboarding.status.overdue', { time: formatDateTime(pendingSince) }) });
   }

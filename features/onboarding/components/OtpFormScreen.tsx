@@ -59,7 +59,7 @@ export function OtpFormScreen({
           label={t('onboarding.otp')}
           hint={t('onboarding.otpHint')}
           keyboardType="number-pad"
-          onSubmitEditing={submitOtp}
+          onSubmitEditing={() => submitOtp()}
         />
       </Card>
     </Screen>

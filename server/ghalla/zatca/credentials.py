@@ -16,7 +16,7 @@ from ghalla.zatca.models import Csid, CsidType
 
 def find_latest_csid(session: Session, device_id: UUID, **filters: object) -> Csid | None:
     statement = select(Csid).filter_by(device_id=device_id, **filters)
-    return session.scalar(statement.order_by(Csid.created_at.desc()).limit(1))
+    return session.scalar(statement.order_by(Csid.issue_index.desc()).limit(1))
 
 
 def encrypt_credentials(

@@ -21,6 +21,7 @@ MAX_MESSAGE_LENGTH = 1000
 TRANSIENT_STATUSES = {HTTPStatus.REQUEST_TIMEOUT, HTTPStatus.TOO_MANY_REQUESTS}
 ERROR_CODES_BY_STATUS: dict[int, str] = {
     HTTPStatus.UNAUTHORIZED: "invalid_credentials",
+    HTTPStatus.NOT_ACCEPTABLE: "zatca_refused",
     HTTPStatus.REQUEST_ENTITY_TOO_LARGE: "document_too_large",
 }
 ERROR_CODES_BY_ZATCA_CODE = {

@@ -41,6 +41,8 @@ class Csid(StoreRow):
 
     id: Mapped[IdColumn]
     device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id"), index=True)
+    issue_index: Mapped[int] = mapped_column(BigInteger, Identity())
+    """Orders the certificates of a device, whatever the clocks of the servers."""
     type: Mapped[CsidType]
     certificate: Mapped[str]
     encrypted_secret: Mapped[bytes]
