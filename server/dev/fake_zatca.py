@@ -103,8 +103,6 @@ class FakeZatcaClient:
             verified = _verify_submission(credentials, document)
         except InvalidInputError as error:
             return _build_rejection(error.code, error.message)
-        if is_future_dated(verified.issued_at):
-            return _build_rejection("BR-KSA-04", FUTURE_DATE_MESSAGE)
         if self._should_reject_address(verified):
             return _build_rejection("BR-KSA-09", ADDRESS_MESSAGE)
         is_late = get_current_time() - verified.issued_at > REPORTING_DEADLINE
@@ -153,6 +151,8 @@ def _verify_submission(credentials: Credentials, document: SignedDocument) -> Ve
         raise InvalidInputError(
             "certificate-permissions", "The VAT number is not the certificate's"
         )
+    if is_future_dated(verified.issued_at):
+        raise InvalidInputError("BR-KSA-04", FUTURE_DATE_MESSAGE)
     return verified
 
 

@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import update
 
+from ghalla.zatca.client import get_zatca_client
 from ghalla.zatca.models import Csid
 from ghalla.zatca.worker import ReportingWorker
 from tests.zatca.fatoora_mock import serve_fatoora_mock
@@ -30,5 +31,6 @@ def fatoora(monkeypatch):
 @pytest.fixture
 def served_fatoora(server, fatoora, monkeypatch):
     """The mock, as the ZATCA of the server's routes. List it after fixtures that onboard."""
-    monkeypatch.setattr(server.client.app.state, "zatca_client", fatoora.create_client())
+    overrides = server.client.app.dependency_overrides
+    monkeypatch.setitem(overrides, get_zatca_client, lambda: fatoora.create_client())
     return fatoora

@@ -1,3 +1,4 @@
+import pytest
 from cryptography.hazmat.primitives.asymmetric import ec
 
 from ghalla.zatca.credentials import decrypt_credentials

@@ -119,6 +119,13 @@ CREATE TABLE `stock_levels` (
 );
 --> statement-breakpoint
 CREATE INDEX `stock_levels_pending` ON `stock_levels` (`has_pending_moves`);--> statement-breakpoint
+CREATE TABLE `clock_warnings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`reason` text NOT NULL,
+	`trigger_ms` integer NOT NULL,
+	`is_confirmed` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `documents` (
 	`signing_index` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,
@@ -126,8 +133,13 @@ CREATE TABLE `documents` (
 	`invoice_number` text NOT NULL,
 	`icv` integer NOT NULL,
 	`issued_at` integer NOT NULL,
+	`effective_at` integer NOT NULL,
 	`zatca_state` text DEFAULT 'pending' NOT NULL,
 	`messages` text DEFAULT '[]' NOT NULL,
+	`awaited_invoice_number` text,
+	`fault` text,
+	`task` text,
+	`is_replaced` integer DEFAULT false NOT NULL,
 	`invoice_hash` text NOT NULL,
 	`qr_payload` text NOT NULL,
 	`seller` text NOT NULL,
@@ -136,14 +148,16 @@ CREATE TABLE `documents` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `documents_id_unique` ON `documents` (`id`);--> statement-breakpoint
 CREATE INDEX `documents_sale` ON `documents` (`sale_id`);--> statement-breakpoint
-CREATE INDEX `documents_state` ON `documents` (`zatca_state`,`issued_at`);--> statement-breakpoint
+CREATE INDEX `documents_state` ON `documents` (`zatca_state`,`is_replaced`,`effective_at`);--> statement-breakpoint
+CREATE INDEX `documents_task` ON `documents` (`task`);--> statement-breakpoint
 CREATE TABLE `signing_chains` (
 	`device_id` text PRIMARY KEY NOT NULL,
 	`certificate` text NOT NULL,
 	`key_id` text NOT NULL,
 	`last_icv` integer NOT NULL,
 	`last_invoice_hash` text NOT NULL,
-	`last_invoice_serial` integer DEFAULT 0 NOT NULL
+	`last_invoice_serial` integer DEFAULT 0 NOT NULL,
+	`latest_signing_time` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `purchase_lines` (
