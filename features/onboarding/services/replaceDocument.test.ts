@@ -1,4 +1,4 @@
-import { upsertProduct } from '@/features/catalog/repositories/productRepository';
+import { upsertProducts } from '@/features/catalog/repositories/productRepository';
 import { getStockLevel } from '@/features/inventory/repositories/stockRepository';
 import { getChain } from '@/features/invoicing/repositories/chainRepository';
 import { getLatestDocument } from '@/features/invoicing/repositories/documentRepository';
@@ -50,7 +50,7 @@ test('a replacement keeps the number and issue time, and continues the chain aft
 test('a replacement takes the current item name, and neither the current price nor more stock', async () => {
   const product = addProduct(device, { price: 5_13 });
   const { saleId } = await makeRejectedSale(device, product);
-  upsertProduct(device.database, { ...product, nameEn: 'Vine tomatoes', price: 9_00 });
+  upsertProducts(device.database, [{ ...product, nameEn: 'Vine tomatoes', price: 9_00 }]);
 
   const { xml } = await resubmitSale(saleId);
 

@@ -73,7 +73,10 @@ def _find_awaited_invoice_number(context: RecordContext, note: VerifiedDocument)
     states = context.session.scalars(
         select(Submission.state)
         .join(Document)
-        .filter_by(store_id=context.device.store_id, invoice_number=note.original_invoice_number)
+        .where(
+            Document.store_id == context.device.store_id,
+            Document.invoice_number == note.original_invoice_number,
+        )
     ).all()
     return note.original_invoice_number if states and ZatcaState.REPORTED not in states else None
 

@@ -17,12 +17,11 @@ from ghalla.zatca.schemas import ClockWarningRecord, DocumentState, ReplacementR
 def log_clock_warning(context: RecordContext, record: ClockWarningRecord) -> None:
     warning = record.payload
     context.add_audit_entry(
-        AuditAction.CLOCK_WARNING,
+        AuditAction.CLOCK_CONFIRMED if warning.is_confirmed else AuditAction.CLOCK_WARNING,
         context.device.label,
         old_value=warning.reference_time,
         new_value=warning.device_time,
         cause=warning.reason,
-        status="confirmed" if warning.is_confirmed else "raised",
     )
 
 

@@ -80,7 +80,7 @@ def test_document_dated_just_after_the_coming_midnight_waits_for_it(
 
 @pytest.mark.parametrize(
     ("is_confirmed", "action"),
-    [(False, AuditAction.CLOCK_WARNING), (True, AuditAction.CLOCK_WARNING)],
+    [(False, AuditAction.CLOCK_WARNING), (True, AuditAction.CLOCK_CONFIRMED)],
 )
 def test_clock_warning_is_written_to_the_audit_log(shop, device, is_confirmed, action):
     warning = {

@@ -679,6 +679,7 @@ def upgrade() -> None:
         "csids",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("issue_index", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column(
             "type",
             sa.Enum("compliance", "production", name="csidtype", native_enum=False, length=32),
@@ -687,15 +688,21 @@ def upgrade() -> None:
         sa.Column("certificate", sa.Text(), nullable=False),
         sa.Column("encrypted_secret", sa.LargeBinary(), nullable=False),
         sa.Column("request_id", sa.Text(), nullable=False),
+        sa.Column("is_renewal", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_icv", sa.BigInteger(), nullable=False),
         sa.Column("last_invoice_hash", sa.Text(), nullable=False),
+        sa.Column("gap_count", sa.BigInteger(), nullable=False),
+        sa.Column("last_gap_invoice_number", sa.Text(), nullable=True),
+        sa.Column("next_report_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_csids_device_id")),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_csids_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_csids")),
     )
     op.create_index(op.f("ix_csids_device_id"), "csids", ["device_id"], unique=False)
+    op.create_index(op.f("ix_csids_next_report_at"), "csids", ["next_report_at"], unique=False)
     op.create_table(
         "enrollments",
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -720,6 +727,21 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_logins_device_id"), "logins", ["device_id"], unique=False)
     op.create_index(op.f("ix_logins_user_id"), "logins", ["user_id"], unique=False)
+    op.create_table(
+        "prior_decisions",
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("document_id", sa.Uuid(), nullable=False),
+        sa.Column("is_accepted", sa.Boolean(), nullable=False),
+        sa.Column("messages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("store_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["device_id"], ["devices.id"], name=op.f("fk_prior_decisions_device_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["store_id"], ["stores.id"], name=op.f("fk_prior_decisions_store_id")
+        ),
+        sa.PrimaryKeyConstraint("device_id", "document_id", name=op.f("pk_prior_decisions")),
+    )
     op.create_table(
         "processed_records",
         sa.Column("device_id", sa.Uuid(), nullable=False),
@@ -972,6 +994,8 @@ def upgrade() -> None:
         sa.Column("previous_hash", sa.Text(), nullable=False),
         sa.Column("invoice_hash", sa.Text(), nullable=False),
         sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("total", sa.Numeric(precision=20, scale=2), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
         sa.Column("xml", sa.LargeBinary(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
@@ -985,9 +1009,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_documents_csid_id_icv"), "documents", ["csid_id", "icv"], unique=False)
     op.create_index(op.f("ix_documents_sale_id"), "documents", ["sale_id"], unique=False)
     op.create_index(
-        op.f("ix_documents_store_id_issued_at"),
+        op.f("ix_documents_store_id_invoice_number"),
         "documents",
-        ["store_id", "issued_at"],
+        ["store_id", "invoice_number"],
         unique=False,
     )
     op.create_table(
@@ -1062,6 +1086,9 @@ def upgrade() -> None:
         sa.Column("document_id", sa.Uuid(), nullable=False),
         sa.Column("branch_id", sa.Uuid(), nullable=False),
         sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("csid_id", sa.Uuid(), nullable=False),
+        sa.Column("arrival_index", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("effective_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "state",
             sa.Enum(
@@ -1070,13 +1097,30 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("messages", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("awaited_invoice_number", sa.Text(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "fault",
+            sa.Enum(
+                "zatca_unavailable",
+                "invalid_credentials",
+                "document_too_large",
+                "configuration",
+                name="reportingfault",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("is_resubmission_requested", sa.Boolean(), nullable=False),
+        sa.Column("is_replaced", sa.Boolean(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
             ["branch_id"], ["branches.id"], name=op.f("fk_submissions_branch_id")
         ),
+        sa.ForeignKeyConstraint(["csid_id"], ["csids.id"], name=op.f("fk_submissions_csid_id")),
         sa.ForeignKeyConstraint(
             ["device_id"], ["devices.id"], name=op.f("fk_submissions_device_id")
         ),
@@ -1087,15 +1131,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("document_id", name=op.f("pk_submissions")),
     )
     op.create_index(
+        op.f("ix_submissions_awaited_invoice_number"),
+        "submissions",
+        ["awaited_invoice_number"],
+        unique=False,
+        postgresql_where=sa.text("awaited_invoice_number IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_submissions_csid_id_arrival_index"),
+        "submissions",
+        ["csid_id", "arrival_index"],
+        unique=False,
+        postgresql_where=sa.text("state = 'pending'"),
+    )
+    op.create_index(
         op.f("ix_submissions_device_id_version"),
         "submissions",
         ["device_id", "version"],
         unique=False,
     )
     op.create_index(
-        op.f("ix_submissions_next_attempt_at"),
+        op.f("ix_submissions_store_id_state_effective_at"),
         "submissions",
-        ["next_attempt_at"],
+        ["store_id", "state", "effective_at"],
         unique=False,
-        postgresql_where=sa.text("state = 'pending'"),
     )
