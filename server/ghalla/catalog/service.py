@@ -56,7 +56,9 @@ def save_product(context: RecordContext, record: ProductRecord) -> None:
             price=price,
             price_updated_at=price_updated_at,
             sort_order=existing.sort_order if existing else record.payload.sort_order,
-            **record.payload.model_dump(exclude={"price", "sort_order", "updated_at"}),
+            **record.payload.model_dump(
+                exclude={"price", "price_updated_at", "sort_order", "updated_at"}
+            ),
         )
     )
 
