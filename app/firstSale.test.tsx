@@ -1,35 +1,15 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { createNodeServices } from '@/dev/standIns/createNodeServices';
-import { SAMPLE_SETUP } from '@/dev/standIns/sampleStore';
+import { fillStoreSetup, submitSignInForm } from '@/tests/helpers/accountScreens';
 import { choosePin } from '@/tests/helpers/pins';
 import { fillField, pressControl, pressKeys } from '@/tests/helpers/screens';
-import { fetchSignInCode, generateEmailAddress, getServerConnection } from '@/tests/helpers/server';
+import { generateEmailAddress, getServerConnection } from '@/tests/helpers/server';
 
 import { App } from './App';
 
-async function signInAsNewUser() {
-  const contact = generateEmailAddress();
-  await fillField('Mobile number or e-mail', contact);
-  await pressControl('Send code');
-  await screen.findByLabelText('Sign-in code');
-  await fillField('Sign-in code', await fetchSignInCode(contact));
-  await pressControl('Sign in');
-}
-
 async function setUpStoreAndDevice() {
-  const { owner_name, store, branch } = SAMPLE_SETUP;
-  await fillField('Your name', owner_name);
-  await fillField('Legal name in Arabic', store.legal_name_ar);
-  await fillField('Legal name in English', store.legal_name_en);
-  await fillField('VAT number', store.vat_number);
-  await fillField(/^Commercial registration/, store.cr_number);
-  await fillField('Branch name', branch.name);
-  await fillField('Building number', branch.building_number);
-  await fillField('Street', branch.street);
-  await fillField('District', branch.district);
-  await fillField('City', branch.city);
-  await fillField('Postal code', branch.postal_code);
+  await fillStoreSetup();
   await pressControl('Create store');
   await pressControl('Register this device');
   await choosePin();
@@ -49,7 +29,7 @@ async function addTomatoes() {
 
 test('acceptance 1: a fresh account sells 1.250 kg at 8.50, and the invoice is reported', async () => {
   await render(<App services={createNodeServices(getServerConnection())} />);
-  await signInAsNewUser();
+  await submitSignInForm(generateEmailAddress());
   await setUpStoreAndDevice();
   await addTomatoes();
   await pressControl('Checkout');

@@ -2,7 +2,7 @@ import { createNodeServices } from '@/dev/standIns/createNodeServices';
 import { type ActiveDevice, OPENING_CASH } from '@/dev/standIns/offlineDevice';
 import { SAMPLE_SETUP, TEST_PIN } from '@/dev/standIns/sampleStore';
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
-import { acceptInvitation } from '@/features/auth/services/invitations';
+import { answerInvitation } from '@/features/auth/services/invitations';
 import {
   enrollUser,
   requestSignInCode,
@@ -76,10 +76,11 @@ export async function addOnlineMember(
   const { branchId } = getDevice(ownerDevice.database);
   const invitation = { contact: generateEmailAddress(), name, role, branch_ids: branchIds ?? [branchId] };
   const { id } = await inviteMember(ownerDevice, invitation);
-  const user = await acceptInvitation(await verifyContact(ownerDevice, invitation.contact), id);
-  const userId = user.account.user_id;
+  const user = await verifyContact(ownerDevice, invitation.contact);
+  const account = await answerInvitation(user.api, id, true);
+  const userId = account.user_id;
   if (invitation.branch_ids.includes(branchId)) {
-    await enrollUser(ownerDevice, user);
+    await enrollUser(ownerDevice, { ...user, account });
     ownerDevice.session.savePin(userId, TEST_PIN);
   }
   return { actorId: id, userId, contact: invitation.contact };

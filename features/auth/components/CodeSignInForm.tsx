@@ -23,12 +23,11 @@ const codeSchema = z.object({ code: sixDigitField });
 
 interface CodeSignInFormProps {
   verifyCode: Action<Schemas['VerifyRequest']>;
-  initialContact?: string;
 }
 
 /** Asks for an e-mail address or phone number, then for the code that was sent to it. */
-export function CodeSignInForm({ verifyCode, initialContact = '' }: CodeSignInFormProps): ReactNode {
-  const [{ contact, isCodeSent }, setProgress] = useState({ contact: initialContact, isCodeSent: false });
+export function CodeSignInForm({ verifyCode }: CodeSignInFormProps): ReactNode {
+  const [{ contact, isCodeSent }, setProgress] = useState({ contact: '', isCodeSent: false });
 
   function changeContact(): void {
     verifyCode.clearError();

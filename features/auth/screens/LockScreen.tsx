@@ -22,11 +22,11 @@ export function LockScreen(): ReactNode {
   const { session } = useServices();
   const members = useEnrolledMembers();
   const [selectedUserId, setSelectedUserId] = useState(session.findLogin()?.userId);
-  const [signInContact, setSignInContact] = useState<string>();
+  const [signInRequest, setSignInRequest] = useState<{ hint?: string }>();
   const member = members.find(({ userId }) => userId === selectedUserId) ?? members[0];
 
-  if (!member || signInContact !== undefined) {
-    return <SignInScreen initialContact={signInContact} onBack={member && (() => setSignInContact(undefined))} />;
+  if (!member || signInRequest) {
+    return <SignInScreen hint={signInRequest?.hint} onBack={member && (() => setSignInRequest(undefined))} />;
   }
   const { userId } = member;
   return (
@@ -46,13 +46,13 @@ export function LockScreen(): ReactNode {
         <AppButton
           variant="text"
           label={t('auth.pin.forgot')}
-          onPress={() => setSignInContact(session.findLogin(userId)?.contact)}
+          onPress={() => setSignInRequest({ hint: t('auth.pin.resetHint') })}
           style={layout.fill}
         />
         <AppButton
           variant="text"
           label={t('auth.lock.addMember')}
-          onPress={() => setSignInContact('')}
+          onPress={() => setSignInRequest({})}
           style={layout.fill}
         />
       </View>

@@ -11,7 +11,7 @@ import { InvitationPrompt } from '../components/InvitationPrompt';
 import { useDevice } from '../hooks/useDevice';
 import type { PendingSignIn } from '../hooks/useSignIn';
 import { recoverDevice } from '../services/deviceRecovery';
-import { acceptInvitation, answerInvitation } from '../services/invitations';
+import { answerInvitation } from '../services/invitations';
 import { signIn, type VerifiedUser } from '../services/signIn';
 
 type PendingSignInProps = PendingSignIn & { onCancel: () => void };
@@ -34,9 +34,13 @@ export function PendingSignInScreen({ user, invitation, onCancel }: PendingSignI
 
 function InvitationStep({ user, invitation, onCancel }: Required<PendingSignInProps>): ReactNode {
   const sendAnswer = useAction(async (context, isAccepted: boolean) => {
-    if (isAccepted) return signIn(context, await acceptInvitation(user, invitation.id));
-    await answerInvitation(user.api, invitation.id, false);
-    onCancel();
+    const account = await answerInvitation(user.api, invitation.id, isAccepted);
+    try {
+      if (isAccepted) await signIn(context, { ...user, account });
+    } finally {
+      // The invitation is answered even if this device belongs to another branch and refuses the member.
+      onCancel();
+    }
   });
   return <InvitationPrompt invitation={invitation} sendAnswer={sendAnswer} />;
 }

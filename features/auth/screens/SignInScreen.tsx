@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { AppButton } from '@/shared/components/AppButton';
 import { AppText } from '@/shared/components/AppText';
@@ -19,16 +19,25 @@ import { PendingSignInScreen } from './PendingSignInScreen';
 const logo = require('@/assets/logo.png') as number;
 
 interface SignInScreenProps {
-  /** The contact of a member who has forgotten their PIN. */
-  initialContact?: string;
+  hint?: string;
   /** Returns to the lock screen. */
   onBack?: () => void;
 }
 
-export function SignInScreen({ initialContact, onBack }: SignInScreenProps): ReactNode {
+export function SignInScreen({ hint, onBack }: SignInScreenProps): ReactNode {
   const { t } = useTranslation();
   const needsRecovery = isDeviceSecretLost(useServices());
   const { verifyCode, pendingSignIn, cancelSignIn } = useSignIn();
+
+  useEffect(() => {
+    if (!onBack) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
+
   if (pendingSignIn) return <PendingSignInScreen {...pendingSignIn} onCancel={cancelSignIn} />;
   return (
     <Screen background="surface" actions={<LanguageToggle />}>
@@ -42,8 +51,8 @@ export function SignInScreen({ initialContact, onBack }: SignInScreenProps): Rea
         </AppText>
       </View>
       {needsRecovery && <Notice tone="warning" text={t('auth.recovery.notice')} />}
-      {initialContact ? <Notice tone="info" text={t('auth.pin.resetHint')} /> : null}
-      <CodeSignInForm verifyCode={verifyCode} initialContact={initialContact} />
+      <Notice tone="info" text={hint} />
+      <CodeSignInForm verifyCode={verifyCode} />
       {onBack && <AppButton variant="text" label={t('auth.lock.backToPin')} onPress={onBack} />}
     </Screen>
   );

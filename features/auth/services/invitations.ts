@@ -26,7 +26,3 @@ export function answerInvitation(
     })
   );
 }
-
-export async function acceptInvitation(user: VerifiedUser, invitationId: string): Promise<VerifiedUser> {
-  return { ...user, account: await answerInvitation(user.api, invitationId, true) };
-}

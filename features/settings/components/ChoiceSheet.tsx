@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
+import { IconAction } from '@/shared/components/IconAction';
 import { Sheet } from '@/shared/components/Sheet';
 import { Touchable } from '@/shared/components/Touchable';
 import { layout } from '@/shared/theme/layout';
@@ -22,6 +24,8 @@ export function ChoiceSheet<Value>({
   onSelect,
   onClose,
 }: ChoiceProps<Value> & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+
   function selectValue(value: Value): void {
     onClose();
     onSelect(value);
@@ -29,9 +33,12 @@ export function ChoiceSheet<Value>({
 
   return (
     <Sheet onClose={onClose}>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
+      <View style={layout.row}>
+        <AppText role="heading" variant="title" style={layout.fill}>
+          {title}
+        </AppText>
+        <IconAction icon="close" label={t('common.close')} onPress={onClose} />
+      </View>
       <View role="radiogroup">
         {options.map(({ value, label }) => (
           <Touchable

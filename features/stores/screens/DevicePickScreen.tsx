@@ -19,6 +19,7 @@ import { useLanguage } from '@/shared/hooks/useLanguage';
 import { hasRole } from '@/shared/session/roles';
 import { nameField } from '@/shared/utils/fields';
 
+import { useSuggestedDeviceLabel } from '../hooks/useSuggestedDeviceLabel';
 import { registerDevice } from '../services/registerDevice';
 
 const registrationSchema = z.object({ branch_id: z.string(), label: nameField });
@@ -29,7 +30,8 @@ export function DevicePickScreen({ membership }: { membership: Schemas['Membersh
   const { member, store, branches } = membership;
   const form = useForm({
     resolver: zodResolver(registrationSchema),
-    defaultValues: { branch_id: branches[0]?.id ?? '', label: t('stores.device.defaultLabel') },
+    values: { branch_id: branches[0]?.id ?? '', label: useSuggestedDeviceLabel() },
+    resetOptions: { keepDirtyValues: true },
   });
   const action = useAction(registerDevice, { hasInlineError: true });
 

@@ -9,6 +9,10 @@ import { requireValue } from '@/shared/utils/errors';
 import { saveBranch, saveStore } from '../repositories/storeRepository';
 import { fetchAccount } from './account';
 
+export function fetchDeviceLabels({ api }: ServiceContext): Promise<string[]> {
+  return readData(api.GET('/device-labels'));
+}
+
 /** Registers this install as a new device. It never adopts the identity, or the invoice chain, of an earlier install. */
 export async function registerDevice(context: ServiceContext, body: Schemas['RegistrationRequest']): Promise<void> {
   const { api, database, platform, session } = context;

@@ -23,5 +23,5 @@ export async function resetInstall(context: ServiceContext, syncRecords: SyncRec
   }
   deleteAllRows(database);
   const otherLogins = logins.filter(login => login.userId !== activeUserId);
-  await Promise.all(otherLogins.map(login => session.removeLogin(login.userId)));
+  await Promise.all([session.deletePin(activeUserId), ...otherLogins.map(login => session.removeLogin(login.userId))]);
 }

@@ -33,6 +33,12 @@ def list_devices(caller: StoreOwner) -> list[DeviceResponse]:
     return [DeviceResponse.model_validate(device) for device in administration.list_devices(caller)]
 
 
+@router.get("/device-labels")
+def list_device_labels(caller: DeviceManager) -> list[str]:
+    """The labels in use in the caller's branches, so that the app can suggest a distinct one."""
+    return [device.label for device in administration.list_devices(caller) if not device.retired_at]
+
+
 @router.put("/devices/{device_id}")
 def rename_device(device_id: UUID, body: DeviceUpdate, caller: StoreOwner) -> DeviceResponse:
     device = administration.rename_device(caller, device_id, body.label)

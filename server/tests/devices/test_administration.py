@@ -13,6 +13,15 @@ def test_list_has_the_devices_of_one_store(shop, device, server):
     assert [row["id"] for row in read_json(shop.owner.get("/devices"))] == [device.id]
 
 
+def test_manager_reads_the_labels_of_their_own_branches(shop, device):
+    shop.register_device(shop.add_branch())
+    assert read_json(shop.add_member(Role.MANAGER).get("/device-labels")) == ["Till"]
+
+
+def test_cashier_cannot_read_the_labels(shop):
+    assert shop.add_member(Role.CASHIER).get("/device-labels").status_code == 403
+
+
 def test_device_pulls_its_new_label(shop, device):
     shop.owner.put(f"/devices/{device.id}", {"label": "Front"})
     assert device.pull_page()["device"]["label"] == "Front"
