@@ -1,5 +1,9 @@
 import { choosePin, DEMO_CONTACTS, joinStore, setUpNewStore, signIn } from '../e2e/flows/account';
-import { inviteMember, lockApp } from '../e2e/flows/staff';
+import { addProduct, TOMATOES } from '../e2e/flows/catalog';
+import { payExactCash, weighProduct } from '../e2e/flows/checkout';
+import { openReceipt, showSalesHistory } from '../e2e/flows/sales';
+import { openShift } from '../e2e/flows/shifts';
+import { inviteMember, lockApp, switchToNewCashier } from '../e2e/flows/staff';
 import type { AppPage } from '../e2e/support/AppPage';
 import { test } from '../e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
@@ -70,4 +74,20 @@ test('shared device', async ({ app }) => {
   await app.pressControl(t('auth.recovery.submit'));
   await app.getByText(t('stores.retired.title')).waitFor();
   await captureScreen(app, 'device-retired');
+});
+
+test('manager approval', async ({ app }) => {
+  const { t } = app;
+  await setUpNewStore(app);
+  await addProduct(app);
+  await switchToNewCashier(app);
+  await openShift(app);
+  await weighProduct(app, TOMATOES, '1.250');
+  await payExactCash(app);
+  await app.pressControl(t('sales.receipt.newSale'));
+  await showSalesHistory(app);
+  await openReceipt(app, 1);
+  await app.pressControl(t('sales.refund.voidSale'));
+  await captureAfterPress(app, new RegExp(`^${t('sales.refund.submit')}, `), 'approval-pin');
+  await captureAfterPress(app, t('auth.approval.useCode'), 'approval-code');
 });

@@ -20,7 +20,7 @@ const onResult = jest.fn();
 
 function RequestButton() {
   const requestApproval = useApproval();
-  return <AppButton label="Request" onPress={() => requestApproval('Void the sale').then(onResult)} />;
+  return <AppButton label="Request" onPress={() => void requestApproval('Void the sale').then(onResult)} />;
 }
 
 async function requestApproval(context: ServiceContext) {

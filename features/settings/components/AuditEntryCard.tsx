@@ -11,7 +11,8 @@ import { spacing, type Tone } from '@/shared/theme/tokens';
 import { decodeInstant, formatDateTime } from '@/shared/utils/dates';
 
 import { describeAuditDetails } from '../services/auditDetails';
-import { isolateText, joinLabels } from '../services/labels';
+import { isolateText } from '@/shared/utils/text';
+import { joinLabels } from '../services/labels';
 
 /** In the order of the filter. */
 export const ACTION_TONES: Record<Schemas['AuditAction'], Tone> = {

@@ -12,6 +12,7 @@ import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { useServices } from '@/shared/context/useServices';
 import { useAction } from '@/shared/hooks/useAction';
 import { useDiscardGuard } from '@/shared/hooks/useDiscardGuard';
+import { useStackNavigation } from '@/shared/navigation/routes';
 
 type SendChange = (context: ServiceContext) => Promise<unknown>;
 
@@ -42,6 +43,7 @@ export function OnlineFormScreen<Values extends FieldValues, Output>({
   children,
 }: OnlineFormScreenProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
   const isOnline = useStore(useServices().syncStatus, status => status.isOnline);
@@ -50,7 +52,8 @@ export function OnlineFormScreen<Values extends FieldValues, Output>({
     hasInlineError: true,
     onSuccess() {
       showToast(t('settings.saved'));
-      closeScreen();
+      // Retiring this device, or giving up the owner role, has already removed the screen.
+      if (navigation.canGoBack()) closeScreen();
     },
   });
   const submitForm = form.handleSubmit(values => action.run(context => saveValues(context, values)));
@@ -75,7 +78,7 @@ export function OnlineFormScreen<Values extends FieldValues, Output>({
           variant={statusChange.warning ? 'danger' : 'tonal'}
           label={statusChange.label}
           disabled={action.isPending}
-          onPress={() => changeStatus(statusChange)}
+          onPress={() => void changeStatus(statusChange)}
         />
       )}
     </Screen>

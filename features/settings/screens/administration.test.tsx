@@ -134,6 +134,7 @@ describe('staff', () => {
     await openMoreEntry(device, 'Staff');
     await pressControl(/^Abdullah, Owner/);
     await pressControl('Manager');
+    await pressControl('Olaya');
     await saveForm();
     expect(await screen.findByLabelText('Branch address')).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { translateKey } from '@/shared/locales/describeError';
 import type { TranslationKey } from '@/shared/locales/resources';
 import { decodeMoney, formatMoney } from '@/shared/utils/money';
 
-import { isolateText } from './labels';
+import { isolateText } from '@/shared/utils/text';
 
 type AuditEntry = Schemas['AuditEntryResponse'];
 

@@ -1,7 +1,4 @@
-/** Keeps a name in either script from reordering the text around it. */
-export function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
-}
+import { isolateText } from '@/shared/utils/text';
 
 /** `translatedLabel` comes first, and so sets the direction of the line. */
 export function joinLabels(translatedLabel: string, ...names: string[]): string {
