@@ -1,4 +1,3 @@
-import { retireOnServer } from '../helpers/retirement';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
 import { getPrimaryName } from '@/shared/locales/names';
 
@@ -10,6 +9,7 @@ import { closeShift, openShift, showCurrentShift } from '../e2e/flows/shifts';
 import type { AppPage } from '../e2e/support/AppPage';
 import { test } from '../e2e/support/fixtures';
 import { createOnlineDevice } from '../helpers/onlineDevice';
+import { retireOnServer } from '../helpers/retirement';
 import { addProduct, sellProduct } from '../helpers/selling';
 import { captureScreen } from './captureScreen';
 

@@ -1,10 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { type ActiveDevice, addOfflineMember, createOfflineDevice } from '@/dev/standIns/offlineDevice';
-import { retireOnServer } from '@/tests/helpers/retirement';
 import { openShift } from '@/features/shifts/services/openShift';
 import { createOnlineDevice } from '@/tests/helpers/onlineDevice';
 import { approveWithPin } from '@/tests/helpers/pins';
+import { retireOnServer } from '@/tests/helpers/retirement';
 import { fillField, pressControl, pressKeys, renderApp } from '@/tests/helpers/screens';
 import { addProduct, sellProduct } from '@/tests/helpers/selling';
 

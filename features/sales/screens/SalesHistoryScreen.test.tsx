@@ -1,10 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { type ActiveDevice, createOfflineDevice } from '@/dev/standIns/offlineDevice';
-import { retireOnServer } from '@/tests/helpers/retirement';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
 import type { CameraScannerProps } from '@/shared/platform/PlatformServices';
 import { createOnlineDevice } from '@/tests/helpers/onlineDevice';
+import { retireOnServer } from '@/tests/helpers/retirement';
 import { showSalesHistory } from '@/tests/helpers/salesScreens';
 import { fillField, pressControl } from '@/tests/helpers/screens';
 import { addProduct, sellProduct, voidSale } from '@/tests/helpers/selling';

@@ -1,8 +1,8 @@
-import { retireOnServer } from '@/tests/helpers/retirement';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
 import { NetworkError } from '@/shared/api/errors';
 import type { Thousandths } from '@/shared/utils/quantity';
 import { createOnlineDevice, type OnlineDevice } from '@/tests/helpers/onlineDevice';
+import { retireOnServer } from '@/tests/helpers/retirement';
 import { addProduct, buildReturnRequest, returnItems, sellProduct } from '@/tests/helpers/selling';
 import { setOnline } from '@/tests/helpers/server';
 
