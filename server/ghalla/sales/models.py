@@ -87,7 +87,7 @@ class Sale(StoreRow):
     approved_by: Mapped[UUID | None]
     invoice_number: Mapped[str]
     issued_at: Mapped[datetime]
-    """The issue time in the signed XML, which decides the VAT period."""
+    """Decides the VAT period: the time in the signed XML, unless that is in the future."""
     occurred_at: Mapped[datetime]
     """The time of sale on the server's clock, which decides business_date."""
     business_date: Mapped[date]

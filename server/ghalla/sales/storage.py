@@ -7,6 +7,7 @@ from ghalla.sales.schemas import CreditNoteData, SaleData
 from ghalla.stores.business_day import compute_business_date
 from ghalla.stores.versioning import get_write_version
 from ghalla.zatca.archive import archive_document
+from ghalla.zatca.issue_time import is_future_dated
 from ghalla.zatca.verification import VerifiedDocument
 
 
@@ -24,7 +25,8 @@ def store_sale(context: RecordContext, data: SaleData | CreditNoteData) -> Sale:
         cashier_id=record.actor_id,
         approved_by=record.approved_by,
         invoice_number=document.invoice_number,
-        issued_at=document.issued_at,
+        # A document dated in the future is replaced by one with a corrected date.
+        issued_at=record.occurred_at if is_future_dated(document.issued_at) else document.issued_at,
         occurred_at=record.occurred_at,
         business_date=compute_business_date(device.store, record.occurred_at),
         discount=data.discount,

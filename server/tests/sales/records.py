@@ -20,7 +20,12 @@ def build_credit_note(device, sale, quantity, record_options=None, **overrides):
         "discount": "0.00",
         "lines": [line | {"quantity": quantity, "total": total, "original_line_index": 0}],
         "payments": [{"method": "cash", "amount": total, "tendered": None, "card_reference": None}],
-        "xml": device.signer.sign_document(invoice_number, total, CREDIT_NOTE_TYPE_CODE),
+        "xml": device.signer.sign_document(
+            invoice_number,
+            total,
+            CREDIT_NOTE_TYPE_CODE,
+            original_invoice_number=sale["invoice_number"],
+        ),
         "original_sale_id": sale["id"],
         "is_void": False,
         "reason": "Poor quality",

@@ -1,9 +1,11 @@
+from datetime import timedelta
 from decimal import Decimal
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import select
 
+from ghalla.clock import get_current_time
 from ghalla.devices.models import FlagCode, RecordFlag
 from ghalla.inventory.models import StockLevel
 from ghalla.sales.models import Sale
@@ -101,3 +103,8 @@ def test_discount_above_the_cashier_limit_needs_approval(
         product, "1.000", discount=discount, actor_id=cashier_id, approved_by=approved_by
     )
     assert list_flag_codes(shop) == expected_codes
+
+
+def test_sale_dated_in_the_future_belongs_to_the_current_vat_period(shop, device, product):
+    device.sell_product(product, occurred_at=get_current_time() + timedelta(days=400))
+    assert shop.list_rows(Sale)[0].issued_at <= get_current_time()
