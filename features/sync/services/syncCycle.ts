@@ -1,3 +1,4 @@
+import { uploadPriorDecisions } from '@/features/invoicing/services/priorDecisions';
 import { LONG_REQUEST_TIMEOUT_MS, readData } from '@/shared/api/client';
 import { hasErrorCode } from '@/shared/api/errors';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
@@ -30,6 +31,7 @@ export async function runSyncCycle(context: ServiceContext): Promise<void> {
 
 async function pushPendingRecords({ database, platform, session }: ServiceContext, userId: string): Promise<void> {
   const api = session.createApi({ userId, timeoutMs: LONG_REQUEST_TIMEOUT_MS });
+  await uploadPriorDecisions(database, api);
   for (;;) {
     const records = listPendingRecords(database, PUSH_BATCH_SIZE);
     const epoch = findSyncState(database)?.epoch;
