@@ -9,7 +9,7 @@ import { ChoosePinScreen } from '@/features/auth/screens/ChoosePinScreen';
 import { LockScreen } from '@/features/auth/screens/LockScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
 import { JoinStoreScreen } from '@/features/stores/screens/JoinStoreScreen';
-import { RetiredDeviceScreen } from '@/features/stores/screens/RetiredDeviceScreen';
+import { RetiredDeviceScreen } from '@/features/settings/screens/RetiredDeviceScreen';
 import { useSyncScheduler } from '@/features/sync/hooks/useSyncScheduler';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
 

@@ -72,7 +72,7 @@ test('shared device', async ({ app }) => {
   await app.getByLabel(t('auth.recovery.submit')).waitFor();
   await captureScreen(app, 'device-recovery');
   await app.pressControl(t('auth.recovery.submit'));
-  await app.getByText(t('stores.retired.title')).waitFor();
+  await app.getByText(t('settings.retired.title')).waitFor();
   await captureScreen(app, 'device-retired');
 });
 

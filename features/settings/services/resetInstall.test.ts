@@ -1,7 +1,9 @@
 import { findDevice, getDevice } from '@/features/auth/repositories/deviceRepository';
 import { getStockLevel } from '@/features/inventory/repositories/stockRepository';
+import { getChain } from '@/features/invoicing/repositories/chainRepository';
+import { findPrivateKey } from '@/features/invoicing/services/signingKey';
 import { onboardDevice } from '@/features/onboarding/services/onboardDevice';
-import { retireDevice } from '@/features/settings/services/devices';
+import { retireDevice } from './devices';
 import { openShift } from '@/features/shifts/services/openShift';
 import { applyPullPage } from '@/features/sync/services/applyPullPage';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
@@ -11,7 +13,7 @@ import { addOnlineMember, createOnlineDevice, type OnlineDevice } from '@/tests/
 import { addProduct, sellProduct } from '@/tests/helpers/selling';
 import { setOnline } from '@/tests/helpers/server';
 
-import { registerDevice } from './registerDevice';
+import { registerDevice } from '@/features/stores/services/registerDevice';
 import { resetInstall } from './resetInstall';
 
 let device: OnlineDevice;
@@ -38,6 +40,13 @@ test('the sales from before and after a reset all reach the server', async () =>
 
   expect(sale.invoiceNumber).toBe(`${getDevice(device.database).invoicePrefix}-000001`);
   expect(getStockLevel(device.database, product.id)).toMatchObject({ quantity: -3000, serverQuantity: -3000 });
+});
+
+test('a reset deletes the signing key', async () => {
+  const { keyId } = getChain(device.database);
+  await retireOwnDevice();
+  await resetInstall(device, runSyncCycle);
+  expect(findPrivateKey(device.platform, keyId)).toBeUndefined();
 });
 
 test('a reset without a connection deletes nothing', async () => {

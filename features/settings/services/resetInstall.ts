@@ -1,4 +1,6 @@
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
+import { findChain } from '@/features/invoicing/repositories/chainRepository';
+import { deletePrivateKey } from '@/features/invoicing/services/signingKey';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { deleteAllRows } from '@/shared/database/deleteAllRows';
 import { listPendingRecords, requeueRecords } from '@/shared/database/outbox';
@@ -12,16 +14,18 @@ export type SyncRecords = (context: ServiceContext) => Promise<unknown>;
  * refuses is stored there too. Only the active owner stays signed in.
  */
 export async function resetInstall(context: ServiceContext, syncRecords: SyncRecords): Promise<void> {
-  const { database, session } = context;
+  const { database, platform, session } = context;
   const device = getDevice(database);
   if (device.retiredAt === null) throw new Error(`deviceId=${device.id} is not retired`);
   requeueRecords(database, 'failed');
   await syncRecords(context);
   const { logins, activeUserId } = session.store.getState();
   if (activeUserId === null || listPendingRecords(database, 1).length > 0) {
-    throw new RuleError('stores.retired.uploadIncomplete', `deviceId=${device.id} did not complete its last sync`);
+    throw new RuleError('settings.retired.uploadIncomplete', `deviceId=${device.id} did not complete its last sync`);
   }
+  const chain = findChain(database);
   deleteAllRows(database);
   const otherLogins = logins.filter(login => login.userId !== activeUserId);
   await Promise.all([session.deletePin(activeUserId), ...otherLogins.map(login => session.removeLogin(login.userId))]);
+  if (chain) await deletePrivateKey(platform, chain.keyId);
 }

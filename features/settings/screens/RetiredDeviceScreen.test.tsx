@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryStorage, createStorageServices } from '@/dev/standIns/storage';
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
 import { getStockLevel } from '@/features/inventory/repositories/stockRepository';
-import { retireDevice } from '@/features/settings/services/devices';
+import { retireDevice } from '../services/devices';
 import { createServiceContext } from '@/shared/context/ServiceContext';
 import { submitSignInForm } from '@/tests/helpers/accountScreens';
 import { addOnlineMember, createOnlineDevice, type OnlineDevice } from '@/tests/helpers/onlineDevice';

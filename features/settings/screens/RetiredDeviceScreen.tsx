@@ -19,21 +19,21 @@ export function RetiredDeviceScreen({ syncRecords }: { syncRecords: SyncRecords 
   const confirm = useConfirm();
   const action = useAction(async context => {
     const isConfirmed = await confirm({
-      title: t('stores.retired.confirmTitle'),
-      message: t('stores.retired.confirmMessage'),
-      confirmLabel: t('stores.retired.confirm'),
+      title: t('settings.retired.confirmTitle'),
+      message: t('settings.retired.confirmMessage'),
+      confirmLabel: t('settings.retired.confirm'),
       isDestructive: true,
     });
     if (isConfirmed) await resetInstall(context, syncRecords);
   });
-  const footer = <AppButton label={t('stores.retired.reset')} isLoading={action.isPending} onPress={action.run} />;
+  const footer = <AppButton label={t('settings.retired.reset')} isLoading={action.isPending} onPress={action.run} />;
   return (
     <Screen title={t('common.appName')} actions={<SignOutAction />} footer={footer}>
       <EmptyState
         tone="warning"
         icon="cellphone-off"
-        title={t('stores.retired.title')}
-        message={t('stores.retired.message')}
+        title={t('settings.retired.title')}
+        message={t('settings.retired.message')}
       >
         <UploadStatus />
       </EmptyState>
@@ -45,12 +45,12 @@ function UploadStatus(): ReactNode {
   const { t } = useTranslation();
   const recordCount = useLiveQuery([outbox], countUnsyncedRecords);
   const isUploading = useLiveQuery([outbox], listPendingRecords, 1).length > 0;
-  if (recordCount === 0) return <Notice tone="success" text={t('stores.retired.uploaded')} />;
+  if (recordCount === 0) return <Notice tone="success" text={t('settings.retired.uploaded')} />;
   return (
     <Notice
       tone="warning"
       icon="cloud-upload-outline"
-      text={t(isUploading ? 'stores.retired.uploading' : 'stores.retired.refused', { recordCount })}
+      text={t(isUploading ? 'settings.retired.uploading' : 'settings.retired.refused', { recordCount })}
     />
   );
 }
