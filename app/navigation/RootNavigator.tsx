@@ -8,8 +8,8 @@ import { MemberProvider, useActiveLogin, useMemberById } from '@/features/auth/h
 import { ChoosePinScreen } from '@/features/auth/screens/ChoosePinScreen';
 import { LockScreen } from '@/features/auth/screens/LockScreen';
 import { SignInScreen } from '@/features/auth/screens/SignInScreen';
-import { JoinStoreScreen } from '@/features/stores/screens/JoinStoreScreen';
 import { RetiredDeviceScreen } from '@/features/settings/screens/RetiredDeviceScreen';
+import { JoinStoreScreen } from '@/features/stores/screens/JoinStoreScreen';
 import { useSyncScheduler } from '@/features/sync/hooks/useSyncScheduler';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
 

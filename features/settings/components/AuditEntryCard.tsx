@@ -9,9 +9,9 @@ import { StatusBadge } from '@/shared/components/StatusBadge';
 import { layout } from '@/shared/theme/layout';
 import { spacing, type Tone } from '@/shared/theme/tokens';
 import { decodeInstant, formatDateTime } from '@/shared/utils/dates';
+import { isolateText } from '@/shared/utils/text';
 
 import { describeAuditDetails } from '../services/auditDetails';
-import { isolateText } from '@/shared/utils/text';
 import { joinLabels } from '../services/labels';
 
 /** In the order of the filter. */

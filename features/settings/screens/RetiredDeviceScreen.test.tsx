@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { createMemoryStorage, createStorageServices } from '@/dev/standIns/storage';
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
 import { getStockLevel } from '@/features/inventory/repositories/stockRepository';
-import { retireDevice } from '../services/devices';
 import { createServiceContext } from '@/shared/context/ServiceContext';
 import { submitSignInForm } from '@/tests/helpers/accountScreens';
 import { addOnlineMember, createOnlineDevice, type OnlineDevice } from '@/tests/helpers/onlineDevice';
 import { pressControl, renderApp } from '@/tests/helpers/screens';
 import { addProduct, sellProduct } from '@/tests/helpers/selling';
+
+import { retireDevice } from '../services/devices';
 
 let device: OnlineDevice;
 let productId: string;

@@ -5,7 +5,6 @@ import type { Schemas } from '@/shared/api/types';
 import { translateKey } from '@/shared/locales/describeError';
 import type { TranslationKey } from '@/shared/locales/resources';
 import { decodeMoney, formatMoney } from '@/shared/utils/money';
-
 import { isolateText } from '@/shared/utils/text';
 
 type AuditEntry = Schemas['AuditEntryResponse'];
