@@ -12,7 +12,7 @@ import { useStackNavigation } from '@/shared/navigation/routes';
 
 interface CorrectionsCardProps {
   branchId: string;
-  /** Unknown for a sale of another device. */
+  /** Without them, one row leads to the product list. */
   productIds?: string[];
 }
 

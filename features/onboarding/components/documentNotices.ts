@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { Tone } from '@/shared/theme/tokens';
-import { forceLeftToRight } from '@/shared/utils/text';
+import { forceLeftToRight, isolateText } from '@/shared/utils/text';
 
 import type { TaxDocument } from '../services/documentDetails';
 
@@ -38,9 +38,4 @@ function describeProgress(t: TFunction, taxDocument: TaxDocument): NoticeContent
   if (taxDocument.is_resubmission_requested)
     return { tone: 'info', text: t('onboarding.document.requested', { device }) };
   return undefined;
-}
-
-/** Gives text of unknown language its own direction inside a paragraph. */
-function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
 }

@@ -1,10 +1,16 @@
-import { useInfiniteQuery, type UseInfiniteQueryResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  skipToken,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import type { Schemas } from '@/shared/api/types';
 import { useServices } from '@/shared/context/useServices';
 
-import type { TaxDocument } from '../services/documentDetails';
-import { fetchDocumentPage, fetchLatestDocument, fetchTaxStatus } from '../services/taxStatus';
+import { canResubmit, type TaxDocument } from '../services/documentDetails';
+import { fetchDocumentPage, fetchLatestDocument, fetchProductIds, fetchTaxStatus } from '../services/taxStatus';
 
 const REFRESH_INTERVAL_MS = 5000;
 
@@ -36,6 +42,17 @@ export function useRemoteDocument(saleId: string): UseQueryResult<TaxDocument> {
     queryFn: () => fetchLatestDocument(context, saleId),
     refetchInterval: getRefreshInterval,
   });
+}
+
+/** The products on another device's rejected invoice. The server does not list those of a credit note. */
+export function useRemoteProductIds(taxDocument: TaxDocument | undefined): string[] | undefined {
+  const context = useServices();
+  const invoiceNumber =
+    taxDocument && canResubmit(taxDocument) && !taxDocument.is_credit_note && taxDocument.invoice_number;
+  return useQuery({
+    queryKey: ['taxDocumentProducts', invoiceNumber],
+    queryFn: invoiceNumber ? () => fetchProductIds(context, invoiceNumber) : skipToken,
+  }).data;
 }
 
 /** Refetching a query that has no data would replace its offline state with a spinner each time. */

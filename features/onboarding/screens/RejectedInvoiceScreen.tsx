@@ -10,7 +10,7 @@ import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
 import type { ScreenProps } from '@/shared/navigation/routes';
 
 import { DocumentDetailsScreen } from '../components/DocumentDetailsScreen';
-import { useRemoteDocument } from '../hooks/useTaxStatus';
+import { useRemoteDocument, useRemoteProductIds } from '../hooks/useTaxStatus';
 import { findLocalDocumentDetails, type TaxDocument } from '../services/documentDetails';
 import { replaceDocument } from '../services/replaceDocument';
 import { requestResubmission } from '../services/taxStatus';
@@ -31,8 +31,10 @@ export function RejectedInvoiceScreen({ route }: ScreenProps<'RejectedInvoice'>)
 function RemoteDocument({ saleId }: { saleId: string }): ReactNode {
   const { t } = useTranslation();
   const query = useRemoteDocument(saleId);
+  const productIds = useRemoteProductIds(query.data);
   const resubmission = useAction((context, { document_id }: TaxDocument) => requestResubmission(context, document_id));
-  if (query.data) return <DocumentDetailsScreen taxDocument={query.data} resubmission={resubmission} />;
+  if (query.data)
+    return <DocumentDetailsScreen taxDocument={query.data} productIds={productIds} resubmission={resubmission} />;
   return (
     <Screen title={t('onboarding.document.invoice')}>
       <QueryStatus query={query} />

@@ -64,7 +64,7 @@ test('a renewal deletes the previous key', async () => {
 
 test('a renewal is refused while a sale is unsynced', async () => {
   sellProduct(device, addProduct(device));
-  await expect(renewCertificate(device, '123456')).rejects.toThrow('1 signed documents are unsynced');
+  await expect(renewCertificate(device, '123456')).rejects.toThrow('The outbox has pending records');
 });
 
 test('a clock in the future does not fail the compliance check', async () => {

@@ -10,7 +10,7 @@ import { deletePrivateKey, findPrivateKey, generatePrivateKey } from '@/features
 import { LONG_REQUEST_TIMEOUT_MS, readData } from '@/shared/api/client';
 import { hasErrorCode } from '@/shared/api/errors';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
-import { countUnsyncedRecords } from '@/shared/database/outbox';
+import { listPendingRecords } from '@/shared/database/outbox';
 import { decodeInstant } from '@/shared/utils/dates';
 import { RuleError } from '@/shared/utils/errors';
 
@@ -36,9 +36,9 @@ export function onboardDevice(context: ServiceContext, otp: string): Promise<voi
 
 /** A renewal revokes the current certificate, so the server refuses it while documents await reporting. */
 export async function renewCertificate(context: ServiceContext, otp: string): Promise<void> {
-  const unsyncedCount = countUnsyncedRecords(context.database, 'sale', 'credit_note', 'replacement');
-  if (unsyncedCount > 0) {
-    throw new RuleError('onboarding.serverErrors.documents_pending', `${unsyncedCount} signed documents are unsynced`);
+  // A failed record is not awaited: it may never sync, and the certificate would expire.
+  if (listPendingRecords(context.database, 1).length > 0) {
+    throw new RuleError('onboarding.serverErrors.documents_pending', 'The outbox has pending records');
   }
   await obtainCertificate(context, '/zatca/onboarding/renewal', otp);
 }

@@ -13,6 +13,7 @@ import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { type Database, runTransaction } from '@/shared/database/database';
 import { type Actor, appendRecord } from '@/shared/database/outbox';
 import { requireValue } from '@/shared/utils/errors';
+import { logger } from '@/shared/utils/logger';
 
 /** Bounds the time for which signing blocks the screen. The sync cycle repeats until none is left. */
 const MAX_REPLACEMENTS_PER_PULL = 10;
@@ -48,7 +49,14 @@ export function signRequestedReplacements(context: ServiceContext): void {
   const requested = listDocumentsWithTask(database, 'replace', MAX_REPLACEMENTS_PER_PULL);
   const actorId = (session.findLogin() ?? session.store.getState().logins[0])?.memberId;
   if (requested.length === 0 || !actorId || !canSign(context)) return;
-  requested.forEach(({ saleId }) => replaceDocument(context, { actorId }, saleId));
+  for (const { saleId } of requested) {
+    try {
+      replaceDocument(context, { actorId }, saleId);
+    } catch (error) {
+      // The request stays queued, and must not fail every later sync cycle.
+      logger.error(`Cannot replace the document of saleId=${saleId}`, error);
+    }
+  }
 }
 
 function listRenamedLines(database: Database, saleId: string): InvoiceLine[] {

@@ -21,6 +21,11 @@ export function fetchLatestDocument({ api }: ServiceContext, saleId: string): Pr
   return readData(api.GET('/zatca/sales/{sale_id}/document', { params: { path: { sale_id: saleId } } }));
 }
 
+export async function fetchProductIds({ api }: ServiceContext, invoiceNumber: string): Promise<string[]> {
+  const { lines } = await readData(api.POST('/sales/lookup', { body: { invoice_number: invoiceNumber } }));
+  return [...new Set(lines.map(line => line.product_id))];
+}
+
 /** Asks the issuing device to sign a replacement at its next sync. */
 export async function requestResubmission({ api, database }: ServiceContext, documentId: string): Promise<void> {
   checkCorrectionsSynced(database);

@@ -107,6 +107,9 @@ def _read_validation_result(response: httpx.Response) -> ValidationResult:
         return ValidationResult(is_accepted=False, messages=read_messages(response))
     if response.status_code not in ACCEPTED_STATUSES | DUPLICATE_STATUSES:
         raise build_error(response)
+    # A duplicate described in plain text. Retrying it for 24 hours would report it a second time.
+    if response.status_code in DUPLICATE_STATUSES and response.text.lstrip()[:1].isalpha():
+        return ValidationResult(is_accepted=True)
     warnings = [message for message in read_messages(response) if message.severity == "warning"]
     return ValidationResult(is_accepted=True, messages=warnings)
 

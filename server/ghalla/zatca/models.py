@@ -64,7 +64,11 @@ class Document(StoreRow):
     """The exact bytes of an issued XML document. Rows are never updated or deleted."""
 
     __tablename__ = "documents"
-    __table_args__ = (Index(None, "csid_id", "icv"), Index(None, "store_id", "invoice_number"))
+    __table_args__ = (
+        Index(None, "csid_id", "icv"),
+        Index(None, "store_id", "invoice_number"),
+        Index(None, "store_id", "issued_at"),
+    )
 
     id: Mapped[IdColumn]
     """The cbc:UUID of the XML."""

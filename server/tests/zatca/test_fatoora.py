@@ -173,6 +173,10 @@ def test_rejection_messages_are_read_from_each_body_shape(fatoora, body):
     assert list_messages(result) == [("error", "BR-KSA-09", "Bad address")]
 
 
+def test_duplicate_with_a_plain_text_body_is_reported(fatoora):
+    assert report_invoice(fatoora, 409, "Invoice was already reported").is_accepted
+
+
 @pytest.mark.parametrize("status", [200, 400, 403, 409, 502])
 def test_html_page_is_a_retry_whatever_its_status(fatoora, status):
     with pytest.raises(ZatcaUnavailableError):

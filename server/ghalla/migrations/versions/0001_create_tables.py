@@ -1014,6 +1014,12 @@ def upgrade() -> None:
         ["store_id", "invoice_number"],
         unique=False,
     )
+    op.create_index(
+        op.f("ix_documents_store_id_issued_at"),
+        "documents",
+        ["store_id", "issued_at"],
+        unique=False,
+    )
     op.create_table(
         "payments",
         sa.Column("sale_id", sa.Uuid(), nullable=False),
