@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import starterCatalog from '@/features/catalog/data/starterCatalog.json';
 
 import { LARGE_PHOTO_PATH } from '../helpers/photos';
-import { joinStore, setUpNewStore } from './flows/account';
+import { enterPin, joinStore, setUpNewStore } from './flows/account';
 import { addProduct, changePrice, openPriceSheet, openProductForm, TOMATOES } from './flows/catalog';
 import { payExactCash, weighProduct } from './flows/checkout';
 import { openShift } from './flows/shifts';
@@ -84,6 +84,7 @@ test('a photo reaches another device, which shows it full screen after an offlin
   await otherApp.getByLabel('View the picture').waitFor();
   await otherApp.setServerReachable(false);
   await otherApp.loadApp();
+  await enterPin(otherApp);
   await openProductForm(otherApp, TOMATOES);
   await otherApp.pressControl('View the picture');
 

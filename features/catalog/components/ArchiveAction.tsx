@@ -31,6 +31,11 @@ export function ArchiveAction({ product, onArchived }: { product: Product; onArc
       onPress={() => setArchived.run({ id, isArchived: false })}
     />
   ) : (
-    <AppButton variant="danger" icon="archive-outline" label={t('catalog.archive.action')} onPress={confirmArchive} />
+    <AppButton
+      variant="danger"
+      icon="archive-outline"
+      label={t('catalog.archive.action')}
+      onPress={() => void confirmArchive()}
+    />
   );
 }

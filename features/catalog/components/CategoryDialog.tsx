@@ -63,7 +63,7 @@ export function CategoryDialog({ category, onSaved, onClose }: CategoryDialogPro
   return (
     <AppDialog
       title={t(category ? 'catalog.categories.edit' : 'catalog.categories.new')}
-      onClose={isDirty ? () => runIfConfirmed('common.discard', onClose) : onClose}
+      onClose={isDirty ? () => void runIfConfirmed('common.discard', onClose) : onClose}
     >
       <FormTextField
         form={form}
@@ -80,7 +80,7 @@ export function CategoryDialog({ category, onSaved, onClose }: CategoryDialogPro
           <AppButton
             variant="danger"
             label={t('common.delete')}
-            onPress={() => runIfConfirmed('catalog.categories.deletion', () => remove.run(category.id))}
+            onPress={() => void runIfConfirmed('catalog.categories.deletion', () => remove.run(category.id))}
           />
         )}
         <AppButton variant="text" label={t('common.cancel')} onPress={onClose} />

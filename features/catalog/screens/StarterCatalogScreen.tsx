@@ -46,7 +46,7 @@ export function StarterCatalogScreen(): ReactNode {
   }
 
   return isPricing ? (
-    <StarterPricing prices={prices} onEditSelection={() => setIsPricing(false)} onSubmit={submitPrices} />
+    <StarterPricing prices={prices} onEditSelection={() => setIsPricing(false)} onSubmit={() => void submitPrices()} />
   ) : (
     <StarterSelection selectedItems={selectedItems} onChange={setSelectedItems} onContinue={startPricing} />
   );
