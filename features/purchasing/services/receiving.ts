@@ -1,8 +1,8 @@
-import { findProduct } from '@/features/catalog/repositories/productRepository';
+import { listActivePrices } from '@/features/catalog/repositories/priceRepository';
 import { getStockLevel } from '@/features/inventory/repositories/stockRepository';
 import { applyLocalMoves, type LocalMove } from '@/features/inventory/services/stockMoves';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
-import { runTransaction } from '@/shared/database/database';
+import { type Database, runTransaction } from '@/shared/database/database';
 import { type Actor, appendRecord } from '@/shared/database/outbox';
 import { estimateServerTime } from '@/shared/database/syncState';
 import { requireValue, RuleError } from '@/shared/utils/errors';
@@ -32,7 +32,7 @@ export function receivePurchase(context: ServiceContext, actor: Actor, purchaseI
       lines: draft.lines.map(line => ({
         ...line,
         previousAverageCost: getStockLevel(database, line.productId).averageCost,
-        previousSellingPrice: findProduct(database, line.productId)?.price ?? null,
+        previousSellingPrice: findRegularPrice(database, line.productId),
       })),
     };
     savePurchase(database, purchase);
@@ -68,6 +68,11 @@ function moveIncompleteLines(context: ServiceContext, actor: Actor, draft: Purch
   if (savedLines.length === 0) return draft;
   createDraft(context, actor, { details: { supplierId: draft.supplierId, vatMode: draft.vatMode }, savedLines });
   return editDraft(context, actor, draft.id, { removedLineIds: savedLines.map(line => line.id) });
+}
+
+/** Ignores a price for today only, which is a markdown and not the margin to keep. */
+function findRegularPrice(database: Database, productId: string): Halalas | null {
+  return listActivePrices(database, productId).find(({ scope }) => scope !== 'branch_today')?.price ?? null;
 }
 
 function buildReceiptMoves(purchase: Purchase): (LocalMove & { cost: Halalas })[] {
