@@ -9,7 +9,7 @@ import { useAction } from '@/shared/hooks/useAction';
 import { useStackNavigation } from '@/shared/navigation/routes';
 
 import type { Purchase } from '../repositories/purchaseRepository';
-import { createCorrectionDraft } from '../services/drafts';
+import { ensureCorrection } from '../services/drafts';
 import { reversePurchase } from '../services/receiving';
 import { PurchaseSummary } from './PurchaseSummary';
 
@@ -21,8 +21,8 @@ export function ReceivedPurchaseView({ purchase }: { purchase: Purchase }): Reac
   const isReversed = purchase.status === 'reversed';
   const productIds = purchase.lines.map(line => line.productId);
   const reversal = useAction(context => reversePurchase(context, actor, purchase.id));
-  const correction = useAction(context => createCorrectionDraft(context, actor, purchase.id), {
-    onSuccess: draft => navigation.replace('Purchase', { purchaseId: draft.id }),
+  const correction = useAction(context => ensureCorrection(context, actor, purchase.id), {
+    onSuccess: ({ id }) => navigation.replace('Purchase', { purchaseId: id }),
   });
 
   async function confirmReversal(): Promise<void> {

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, lt, notInArray } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, lt, ne, notInArray } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { purchaseLines, purchases } from '@/shared/database/schema/purchasing';
@@ -18,6 +18,12 @@ export function findPurchase(database: Database, purchaseId: string): Purchase |
 
 export function getPurchase(database: Database, purchaseId: string): Purchase {
   return requireValue(findPurchase(database, purchaseId), `purchase ${purchaseId}`);
+}
+
+/** Returns the draft or received purchase that corrects the one received at `originalReceivedAt`. */
+export function findCorrection(database: Database, originalReceivedAt: Instant): Purchase | undefined {
+  const isCorrection = and(eq(purchases.originalReceivedAt, originalReceivedAt), ne(purchases.status, 'reversed'));
+  return attachLines(database, database.select().from(purchases).where(isCorrection).limit(1).all())[0];
 }
 
 /** Lists drafts first, then the other purchases from the newest. */

@@ -120,7 +120,7 @@ test('a mistyped purchase is reversed and received again at the right cost', asy
   await pressControl(/^No supplier, .*200\.00$/);
   await pressControl('Reverse purchase');
   await pressControl('Reverse');
-  await pressControl('Enter it again, corrected');
+  await pressControl('Correct this purchase');
   await pressControl(/^Tomatoes, 10\.000 kg × /);
   await pressControl('Price per kg: 20.00');
   await pressKeys('2');

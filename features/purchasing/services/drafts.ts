@@ -3,10 +3,11 @@ import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { type Database, runTransaction } from '@/shared/database/database';
 import { type Actor, appendRecord } from '@/shared/database/outbox';
 import { encodeInstant } from '@/shared/utils/dates';
-import { RuleError } from '@/shared/utils/errors';
+import { requireValue, RuleError } from '@/shared/utils/errors';
 
 import {
   deletePurchase,
+  findCorrection,
   findPurchase,
   getPurchase,
   listPurchases,
@@ -64,11 +65,12 @@ export function deleteDraftIfEmpty(context: ServiceContext, actor: Actor, purcha
   if (purchase?.lines.length === 0 && !purchase.invoiceNumber) deleteDraft(context, actor, purchaseId);
 }
 
-/** Copies a reversed purchase to a draft that keeps its date, so that later counts and its VAT period stay right. */
-export function createCorrectionDraft(context: ServiceContext, actor: Actor, purchaseId: string): Purchase {
+/** Copies a reversed purchase to a draft, once. The copy keeps the date, so later counts and its VAT period stay right. */
+export function ensureCorrection(context: ServiceContext, actor: Actor, purchaseId: string): Purchase {
   const { supplierId, invoiceNumber, vatMode, receivedAt, lines } = getPurchase(context.database, purchaseId);
   const details = { supplierId, invoiceNumber, vatMode, originalReceivedAt: receivedAt };
-  return createDraft(context, actor, { details, savedLines: lines });
+  const existing = findCorrection(context.database, requireValue(receivedAt, `receivedAt of purchase ${purchaseId}`));
+  return existing ?? createDraft(context, actor, { details, savedLines: lines });
 }
 
 export function getDraft(database: Database, purchaseId: string): Purchase {

@@ -7,7 +7,7 @@ import { addProduct, sellProduct } from '@/tests/helpers/selling';
 
 import { listPurchases } from '../repositories/purchaseRepository';
 import { findLastLine, listLastLines } from '../repositories/receivedLineRepository';
-import { createCorrectionDraft, MAX_LINE_COUNT } from './drafts';
+import { ensureCorrection, MAX_LINE_COUNT } from './drafts';
 import { computePurchaseAmounts } from './purchaseAmounts';
 import { receivePurchase, reversePurchase } from './receiving';
 
@@ -107,8 +107,15 @@ test('a correction is received as of the reversed purchase', () => {
   const mistyped = buyProduct(device, product);
   advanceOneDay();
   reversePurchase(device, device.actor, mistyped.id);
-  const correction = createCorrectionDraft(device, device.actor, mistyped.id);
+  const correction = ensureCorrection(device, device.actor, mistyped.id);
   expect(receivePurchase(device, device.actor, correction.id).receivedAt).toBe(mistyped.receivedAt);
+});
+
+test('a reversed purchase has only one correction', () => {
+  const { id } = buyProduct(device, product);
+  reversePurchase(device, device.actor, id);
+  const correction = receivePurchase(device, device.actor, ensureCorrection(device, device.actor, id).id);
+  expect(ensureCorrection(device, device.actor, id).id).toBe(correction.id);
 });
 
 test('the last line of a product is from its latest purchase that is not reversed', () => {
