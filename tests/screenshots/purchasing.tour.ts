@@ -1,8 +1,7 @@
-import { getPrimaryName } from '@/shared/locales/names';
-
 import { DEMO_CONTACTS, joinStore } from '../e2e/flows/account';
 import { TOMATOES } from '../e2e/flows/catalog';
-import { fillLineFields, openPurchases, pressByTitle, receiveDraft } from '../e2e/flows/purchasing';
+import { matchLabel, pressProductRow } from '../e2e/flows/inventory';
+import { fillLineFields, openPurchases, receiveDraft } from '../e2e/flows/purchasing';
 import type { AppPage } from '../e2e/support/AppPage';
 import { test } from '../e2e/support/fixtures';
 import { captureScreen } from './captureScreen';
@@ -33,17 +32,17 @@ async function captureDraft(app: AppPage): Promise<void> {
   await captureScreen(app, 'purchasing-supplier-sheet');
   await app.pressControl(SUPPLIER_NAMES[app.language]);
   for (const { product, texts } of CARTON_LINES) {
-    await pressByTitle(app, getPrimaryName(product, app.language));
+    await pressProductRow(app, product);
     await app.pressControl(t('purchasing.line.modes.carton'));
     await fillLineFields(app, ...texts);
     if (product === TOMATOES) await captureScreen(app, 'purchasing-line-sheet');
-    await pressByTitle(app, t('common.add'));
+    await app.pressControl(matchLabel(t('common.add')));
   }
   await captureScreen(app, 'purchasing-items');
-  await pressByTitle(app, t('purchasing.draft.review'));
+  await app.pressControl(matchLabel(t('purchasing.draft.review')));
   await captureScreen(app, 'purchasing-draft');
   await app.pressControl(t('purchasing.vatModes.exclusive'));
-  await pressByTitle(app, t('purchasing.invoiceNumber'));
+  await app.pressControl(matchLabel(t('purchasing.invoiceNumber')));
   await app.fillField(t('purchasing.invoiceNumber'), 'A-2041');
   await captureScreen(app, 'purchasing-invoice-number');
   await app.pressControl(t('common.save'));
@@ -68,11 +67,11 @@ async function capturePrices(app: AppPage): Promise<void> {
 async function captureSupplierHistory(app: AppPage): Promise<void> {
   const { t } = app;
   await app.pressControl(t('purchasing.suppliers.title'));
-  await pressByTitle(app, SUPPLIER_NAMES[app.language]);
+  await app.pressControl(matchLabel(SUPPLIER_NAMES[app.language]));
   await app.pressControl(t('purchasing.suppliers.sections.lastCosts'));
   await captureScreen(app, 'purchasing-last-costs');
   await app.pressControl(t('purchasing.suppliers.sections.purchases'));
-  await pressByTitle(app, SUPPLIER_NAMES[app.language]);
+  await app.pressControl(matchLabel(SUPPLIER_NAMES[app.language]));
   await captureScreen(app, 'purchasing-received');
   await app.pressControl(t('purchasing.reversal.action'));
   await app.pressControl(t('purchasing.reversal.confirm'));

@@ -1,6 +1,7 @@
-import { type BilingualName, getPrimaryName } from '@/shared/locales/names';
+import type { BilingualName } from '@/shared/locales/names';
 
 import type { AppPage } from '../support/AppPage';
+import { matchLabel, openStockTab, pressProductRow } from './inventory';
 
 export interface PurchaseLineInput {
   product: BilingualName;
@@ -9,7 +10,7 @@ export interface PurchaseLineInput {
 }
 
 export async function openPurchases(app: AppPage): Promise<void> {
-  await app.pressControl(new RegExp(`^${app.t('common.tabs.stock')}(,|$)`));
+  await openStockTab(app);
   await app.pressControl(app.t('purchasing.title'));
 }
 
@@ -17,11 +18,6 @@ export async function openPurchases(app: AppPage): Promise<void> {
 export async function startPurchase(app: AppPage, supplierName?: string): Promise<void> {
   await app.pressControl(app.t('purchasing.new'));
   await app.pressControl(supplierName ?? app.t('purchasing.suppliers.skip'));
-}
-
-/** Presses the control whose label is `title` followed by details. */
-export function pressByTitle(app: AppPage, title: string): Promise<void> {
-  return app.pressControl(new RegExp(`^${title.replace(/[()]/g, '\\$&')}, `));
 }
 
 /** Types each of `texts` into consecutive fields of the line sheet. */
@@ -33,14 +29,14 @@ export async function fillLineFields(app: AppPage, ...texts: string[]): Promise<
 }
 
 export async function addPurchaseLine(app: AppPage, { product, quantity, unitCost }: PurchaseLineInput): Promise<void> {
-  await pressByTitle(app, getPrimaryName(product, app.language));
+  await pressProductRow(app, product);
   await fillLineFields(app, quantity, unitCost);
-  await pressByTitle(app, app.t('common.add'));
+  await app.pressControl(matchLabel(app.t('common.add')));
 }
 
 /** Goes from a draft to Today's prices. */
 export async function receiveDraft(app: AppPage): Promise<void> {
-  await pressByTitle(app, app.t('purchasing.receipt.action'));
+  await app.pressControl(matchLabel(app.t('purchasing.receipt.action')));
   await app.pressControl(app.t('purchasing.receipt.confirm'));
 }
 
@@ -49,7 +45,7 @@ export async function receivePurchase(app: AppPage, ...lines: PurchaseLineInput[
   await openPurchases(app);
   await startPurchase(app);
   for (const line of lines) await addPurchaseLine(app, line);
-  await pressByTitle(app, app.t('purchasing.draft.review'));
+  await app.pressControl(matchLabel(app.t('purchasing.draft.review')));
   await receiveDraft(app);
   await app.pressControl(app.t('common.done'));
   await app.pressControl(app.t('common.back'));
