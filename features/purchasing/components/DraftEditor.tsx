@@ -60,7 +60,13 @@ export function DraftEditor({ draft }: { draft: Purchase }): ReactNode {
   return (
     <Screen
       title={t('purchasing.draft.title')}
-      actions={<IconAction icon="trash-can-outline" label={t('purchasing.draft.delete')} onPress={confirmDeletion} />}
+      actions={
+        <IconAction
+          icon="trash-can-outline"
+          label={t('purchasing.draft.delete')}
+          onPress={() => void confirmDeletion()}
+        />
+      }
       footer={
         <>
           <AppButton
@@ -73,7 +79,7 @@ export function DraftEditor({ draft }: { draft: Purchase }): ReactNode {
             label={t('purchasing.receipt.action')}
             detail={totalText}
             disabled={completeLines.length === 0}
-            onPress={confirmReceipt}
+            onPress={() => void confirmReceipt()}
           />
         </>
       }

@@ -51,7 +51,12 @@ export function ReceivedPurchaseView({ purchase }: { purchase: Purchase }): Reac
     >
       <PurchaseSummary purchase={purchase} />
       {!isReversed && (
-        <AppButton variant="danger" icon="undo" label={t('purchasing.reversal.action')} onPress={confirmReversal} />
+        <AppButton
+          variant="danger"
+          icon="undo"
+          label={t('purchasing.reversal.action')}
+          onPress={() => void confirmReversal()}
+        />
       )}
     </Screen>
   );

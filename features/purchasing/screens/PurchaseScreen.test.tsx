@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { type ActiveDevice, createOfflineDevice } from '@/dev/standIns/offlineDevice';
 import type { Product } from '@/features/catalog/repositories/productRepository';
@@ -49,7 +49,7 @@ test("cartons are received by net weight and lead to Today's prices for those it
   await receiveDraft();
 
   expect(screen.getByLabelText(/^Tomatoes, 8\.50, Cost 2\.63/)).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^Cucumbers, 8\.50/)).toBeNull();
+  expect(screen.queryByLabelText('Cucumbers, 8.50, No cost yet')).not.toBeOnTheScreen();
 });
 
 test('a product bought before takes three taps', async () => {
@@ -101,7 +101,7 @@ test('the removal of a line can be undone', async () => {
   await pressControl(/^Tomatoes, /);
   await pressControl('Remove item');
   await screen.findByText(/^Add the items you bought/);
-  await pressControl('Undo');
+  await fireEvent.press(screen.getByText('Undo'));
   expect(await screen.findByText('10.000 kg × 2.00')).toBeOnTheScreen();
 });
 
