@@ -1,17 +1,14 @@
 import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CategoryFilter } from '@/features/catalog/components/CategoryFilter';
 import { useCategories, useQuickKeys } from '@/features/catalog/hooks/useCatalog';
-import { Chip, ChipBar } from '@/shared/components/Chip';
 import { EmptyState } from '@/shared/components/EmptyState';
-import { useLanguage } from '@/shared/hooks/useLanguage';
-import { getPrimaryName } from '@/shared/locales/names';
 
 import { type GridProps, ProductGrid } from './ProductGrid';
 
 export const QuickKeys = memo(function QuickKeys(gridProps: GridProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const quickKeys = useQuickKeys();
   const categories = useCategories().filter(category => quickKeys.some(product => product.categoryId === category.id));
   const [selectedId, setSelectedId] = useState<string>();
@@ -29,17 +26,7 @@ export const QuickKeys = memo(function QuickKeys(gridProps: GridProps): ReactNod
   }
   return (
     <>
-      <ChipBar>
-        <Chip label={t('common.all')} isSelected={!categoryId} onPress={() => setSelectedId(undefined)} />
-        {categories.map(category => (
-          <Chip
-            key={category.id}
-            label={getPrimaryName(category, language)}
-            isSelected={category.id === categoryId}
-            onPress={() => setSelectedId(category.id)}
-          />
-        ))}
-      </ChipBar>
+      <CategoryFilter categories={categories} selectedId={categoryId} onSelect={setSelectedId} />
       <ProductGrid
         key={categoryId}
         products={categoryId ? quickKeys.filter(product => product.categoryId === categoryId) : quickKeys}
