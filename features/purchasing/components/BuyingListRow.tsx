@@ -7,7 +7,8 @@ import { ListRow } from '@/shared/components/ListRow';
 import { Touchable } from '@/shared/components/Touchable';
 import { useLanguage } from '@/shared/hooks/useLanguage';
 import { getPrimaryName } from '@/shared/locales/names';
-import { formatQuantity } from '@/shared/utils/quantity';
+import { encodeDecimal, multiplyByRatio } from '@/shared/utils/decimal';
+import { formatQuantity, QUANTITY_SCALE } from '@/shared/utils/quantity';
 
 import type { BuyingListItem } from '../services/buyingList';
 import { describeOrder } from './lineTexts';
@@ -24,7 +25,7 @@ export function BuyingListRow({ item, isChecked, onPress }: BuyingListRowProps):
   const name = getPrimaryName(product, useLanguage());
   const order = describeOrder(t, item, product.sellMode);
   const description = t('purchasing.buyingList.figures', {
-    daily: formatQuantity(item.dailyQuantity, product.sellMode),
+    daily: encodeDecimal(multiplyByRatio(item.dailyQuantity, 10, QUANTITY_SCALE), 1),
     stock: formatQuantity(item.stockQuantity, product.sellMode),
   });
   return (

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Icon, type IconName } from '@/shared/components/Icon';
 import { ListRow } from '@/shared/components/ListRow';
+import type { ColorName } from '@/shared/theme/tokens';
 import { formatDate } from '@/shared/utils/dates';
 import { formatMoney } from '@/shared/utils/money';
 import { forceLeftToRight } from '@/shared/utils/text';
-import { Icon, type IconName } from '@/shared/components/Icon';
-import type { ColorName } from '@/shared/theme/tokens';
 
 import { useSupplier } from '../hooks/useSuppliers';
 import type { Purchase } from '../repositories/purchaseRepository';
