@@ -14,7 +14,7 @@ interface TouchableProps extends AccessibilityProps {
 /** The base of every control: a button role, and a ripple clipped to the control's corners. */
 export function Touchable({ onPress, style, children, ...props }: TouchableProps): ReactNode {
   return (
-    <TouchableRipple borderless role="button" onPress={() => onPress()} style={[styles.clipped, style]} {...props}>
+    <TouchableRipple borderless role="button" onPress={() => void onPress()} style={[styles.clipped, style]} {...props}>
       <>{children}</>
     </TouchableRipple>
   );
