@@ -14,6 +14,7 @@ from tests.purchasing.records import (
     push_for_statuses,
     receive_lines,
 )
+from tests.support.stock import count_stock, get_instant
 
 
 def get_stock(shop):
@@ -106,6 +107,14 @@ def test_reversal_of_a_large_quantity_leaves_no_rounding_error(shop, device, pro
     mistyped = receive_lines(device, build_line(product, "6840.000", "18.00", carton_count=10))
     device.apply_records(device.build_record("purchase_reversal", mistyped))
     assert get_stock(shop) == ("2.000", "3.00")
+
+
+def test_correction_after_a_count_keeps_the_counted_quantity(shop, device, product):
+    mistyped = receive_lines(device, build_line(product, "100.000"), occurred_at=get_instant(6))
+    count_stock(device, product, "10.000", hour=11)
+    device.apply_records(device.build_record("purchase_reversal", mistyped))
+    receive_lines(device, build_line(product, "10.000"), received_at=mistyped["received_at"])
+    assert get_stock(shop) == ("10.000", "2.00")
 
 
 def test_second_reversal_subtracts_no_stock(shop, device, product):
