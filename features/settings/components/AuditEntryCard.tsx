@@ -47,6 +47,8 @@ export function AuditEntryCard({ entry, namesById }: AuditEntryCardProps): React
   const { t } = useTranslation();
   const getMemberName = (id: string) => isolateText(namesById.get(id) ?? t('settings.audit.unknownMember'));
   const byline = t('settings.audit.actor', { name: getMemberName(entry.actor_id) });
+  const subject =
+    entry.action === 'products_imported' ? t('common.itemCount', { count: Number(entry.subject) }) : entry.subject;
   const branchName = namesById.get(entry.branch_id);
   return (
     <View accessible style={[layout.contentColumn, styles.item]}>
@@ -57,7 +59,7 @@ export function AuditEntryCard({ entry, namesById }: AuditEntryCardProps): React
             {formatDateTime(decodeInstant(entry.occurred_at))}
           </AppText>
         </View>
-        {entry.subject ? <AppText variant="bodyStrong">{entry.subject}</AppText> : null}
+        {subject ? <AppText variant="bodyStrong">{subject}</AppText> : null}
         {describeAuditDetails(t, entry).map(line => (
           <AppText key={line}>{line}</AppText>
         ))}
