@@ -9,7 +9,7 @@ from uuid import UUID
 import structlog
 from pydantic import ValidationError
 from sqlalchemy import select
-from sqlalchemy.exc import DataError, IntegrityError
+from sqlalchemy.exc import DataError, DBAPIError, IntegrityError
 from sqlalchemy.orm import Session
 
 from ghalla.clock import get_current_time
@@ -24,6 +24,7 @@ from ghalla.errors import (
     describe_validation_error,
 )
 from ghalla.reports.rollups import update_rollups
+from ghalla.schemas import clean_text
 from ghalla.stores.models import Member
 from ghalla.stores.versioning import lock_store
 from ghalla.sync.models import ProcessedRecord
@@ -31,6 +32,22 @@ from ghalla.sync.registry import HANDLERS_BY_TYPE
 from ghalla.sync.schemas import PushRequest, PushResponse, RecordResult
 
 logger = structlog.get_logger()
+
+TRANSIENT_SQLSTATE_CLASSES = (
+    "08",  # Connection exception.
+    "25",  # Invalid transaction state, such as a read-only standby.
+    "40",  # Deadlock or serialization failure.
+    "53",  # Insufficient resources, such as a full disk.
+    "55",  # Lock timeout.
+    "57",  # Statement timeout or shutdown.
+    "58",  # I/O error.
+)
+
+
+class HandlerError(GhallaError):
+    """A defect of the server, for which the record can be retried once it is fixed."""
+
+    status_code = 500
 
 
 def push_records(session: Session, device: Device, request: PushRequest) -> PushResponse:
@@ -65,17 +82,20 @@ class Batch:
         return result
 
     def _apply_in_savepoint(self, raw_record: dict[str, Any]) -> RecordResult:
+        # This flushes earlier records, whose errors must not be attributed to raw_record.
+        savepoint = self.session.begin_nested()
         try:
-            with self.session.begin_nested():
+            with savepoint:
                 return self._apply_record(raw_record)
         except GhallaError as error:
             return _build_failure(error)
         except ValidationError as error:
             return _build_failure(_convert_validation_error(error))
-        except (DataError, IntegrityError) as error:
-            logger.exception("record_not_storable", record_id=raw_record["id"])
-            message = f"the database refused the record: {type(error.orig).__name__}"
-            return _build_failure(InvalidInputError("invalid_input", message))
+        except Exception as error:
+            if _is_transient(error):
+                raise
+            logger.exception("record_failed", device_id=self.device.id, record_id=raw_record["id"])
+            return _build_failure(_convert_unexpected_error(error))
 
     def _apply_record(self, raw_record: dict[str, Any]) -> RecordResult:
         record_type = str(raw_record.get("type"))
@@ -117,6 +137,21 @@ class Batch:
         processed.processed_at = get_current_time()
 
 
+def _is_transient(error: Exception) -> bool:
+    """Whether a retry can succeed. The whole request then fails, and the device sends it again."""
+    if not isinstance(error, DBAPIError):
+        return isinstance(error, MemoryError | OSError)
+    sqlstate = getattr(error.orig, "sqlstate", None) or ""
+    return error.connection_invalidated or sqlstate.startswith(TRANSIENT_SQLSTATE_CLASSES)
+
+
+def _convert_unexpected_error(error: Exception) -> GhallaError:
+    if isinstance(error, DataError | IntegrityError):
+        message = f"the database refused the record: {type(error.orig).__name__}"
+        return InvalidInputError("invalid_input", message)
+    return HandlerError("internal_error", f"the record's handler raised {type(error).__name__}")
+
+
 def _convert_validation_error(error: ValidationError) -> InvalidInputError:
     return InvalidInputError("invalid_input", describe_validation_error(error))
 
@@ -126,5 +161,6 @@ def _build_failure(error: GhallaError) -> RecordResult:
     is_conflict = error.status_code == HTTPStatus.CONFLICT
     return RecordResult(
         status=InvalidInputError.status_code if is_conflict else error.status_code,
-        error=ErrorResponse(code=error.code, message=error.message),
+        # The message can quote input that PostgreSQL cannot store.
+        error=ErrorResponse(code=error.code, message=clean_text(error.message)),
     )
