@@ -7,7 +7,7 @@ import type { Language } from '@/shared/locales/resources';
 import { encodeDecimal, multiplyByRatio } from '@/shared/utils/decimal';
 import { decodeMoney, formatMoney } from '@/shared/utils/money';
 import { decodeQuantity, formatQuantity } from '@/shared/utils/quantity';
-import { forceLeftToRight, formatSign } from '@/shared/utils/text';
+import { forceLeftToRight, formatSign, isolateText } from '@/shared/utils/text';
 
 import { splitDate } from './periods';
 
@@ -85,7 +85,7 @@ export function describeComparison(t: TFunction, comparison: Schemas['SalesCompa
 
 /** Joins details in the order of the interface language, whatever the direction of each one. */
 export function joinDetails(t: TFunction, ...details: (string | false | null)[]): string {
-  const isolatedDetails = details.filter(Boolean).map(detail => `\u2068${detail}\u2069`);
+  const isolatedDetails = details.filter(detail => typeof detail === 'string').map(isolateText);
   return t('reports.directionMark') + isolatedDetails.join(' · ');
 }
 

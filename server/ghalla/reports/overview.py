@@ -5,7 +5,7 @@ from dataclasses import replace
 from sqlalchemy import select
 
 from ghalla.reports.negative_stock import count_negative_products
-from ghalla.reports.profit import list_top_items, sum_profit
+from ghalla.reports.profit import sum_profit, summarize_products
 from ghalla.reports.sales import build_sales_chart, compare_with_previous_period, sum_sales
 from ghalla.reports.schemas import BranchesReport, BranchTotals, OverviewReport
 from ghalla.reports.scope import ReportScope
@@ -13,13 +13,14 @@ from ghalla.stores.models import Branch
 
 
 def build_overview(scope: ReportScope) -> OverviewReport:
+    profit, top_items = summarize_products(scope)
     return OverviewReport(
         **scope.build_header(),
         sales=sum_sales(scope),
-        profit=sum_profit(scope),
+        profit=profit,
         chart=build_sales_chart(scope),
         comparison=compare_with_previous_period(scope),
-        top_items=list_top_items(scope),
+        top_items=top_items,
         negative_stock_count=count_negative_products(scope.session, scope.branch_ids),
     )
 

@@ -1,8 +1,10 @@
 """Sales and profit by product."""
 
 from datetime import date
+from typing import Any
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import ColumnElement, Subquery, func, or_, select
+from sqlalchemy.orm import Bundle
 
 from ghalla.clock import SAUDI_TIME_ZONE, get_current_time
 from ghalla.money import ZERO
@@ -22,6 +24,11 @@ WASTE_COST = sum_column(ProductRollup.waste_cost)
 COUNT_VARIANCE = sum_column(ProductRollup.count_variance)
 PROFIT = (REVENUE - COST_OF_GOODS - WASTE_COST + COUNT_VARIANCE).label("profit")
 PROFIT_SUMS = [REVENUE, COST_OF_GOODS, WASTE_COST, COUNT_VARIANCE, PROFIT]
+SUMS_BY_PRODUCT = (
+    select(ProductRollup.product_id, *ITEM_SUMS, *PROFIT_SUMS)
+    .group_by(ProductRollup.product_id)
+    .having(or_(*(column != 0 for column in (*ITEM_SUMS, *PROFIT_SUMS))))
+)
 
 
 def sum_profit(scope: ReportScope) -> ProfitTotals:
@@ -29,34 +36,27 @@ def sum_profit(scope: ReportScope) -> ProfitTotals:
     return ProfitTotals.model_validate(row)
 
 
-def list_top_items(scope: ReportScope) -> list[TopItem]:
-    net_sales = func.sum(ProductRollup.net_sales)
-    items = (
-        select(ProductRollup.product_id, *ITEM_SUMS)
-        .where(_match_rollups(scope))
-        .group_by(ProductRollup.product_id)
-        .having(net_sales > 0)
-        .order_by(net_sales.desc(), ProductRollup.product_id)
-        .limit(TOP_ITEM_COUNT)
-        .subquery()
+def summarize_products(scope: ReportScope) -> tuple[ProfitTotals, list[TopItem]]:
+    """Return the totals of all products and the top items, from one scan of the rollups."""
+    items = _group_by_product(scope)
+    totals: Bundle[Any] = Bundle(
+        "totals",
+        *(func.sum(items.c[name]).over().label(name) for name in ProfitTotals.model_fields),
     )
     rows = scope.session.execute(
-        select_with_product(items, scope.store.id).order_by(
-            items.c.net_sales.desc(), items.c.product_id
-        )
+        select_with_product(items, scope.store.id)
+        .add_columns(totals)
+        .order_by(items.c.net_sales.desc(), items.c.product_id)
+        .limit(TOP_ITEM_COUNT)
+    ).all()
+    return (
+        ProfitTotals.model_validate(rows[0].totals) if rows else _sum_products([]),
+        [TopItem.model_validate(row) for row in rows if row.net_sales > 0],
     )
-    return [TopItem.model_validate(row) for row in rows]
 
 
 def build_profit_report(scope: ReportScope) -> ProfitReport:
-    sums = [*ITEM_SUMS, *PROFIT_SUMS]
-    items = (
-        select(ProductRollup.product_id, *sums)
-        .where(_match_rollups(scope))
-        .group_by(ProductRollup.product_id)
-        .having(or_(*(column != 0 for column in sums)))
-        .subquery()
-    )
+    items = _group_by_product(scope)
     negative_ids = select(select_negative_levels(scope.branch_ids).c.product_id)
     rows = scope.session.execute(
         select_with_product(items, scope.store.id)
@@ -64,12 +64,20 @@ def build_profit_report(scope: ReportScope) -> ProfitReport:
         .order_by(items.c.profit.desc(), items.c.product_id)
     )
     products = [ProductProfit.model_validate(row) for row in rows]
-    # Summed here rather than by a second query, which could see a later push.
-    totals = {
-        name: sum((getattr(product, name) for product in products), ZERO)
-        for name in ProfitTotals.model_fields
-    }
-    return ProfitReport(**scope.build_header(), totals=ProfitTotals(**totals), products=products)
+    return ProfitReport(**scope.build_header(), totals=_sum_products(products), products=products)
+
+
+def _sum_products(products: list[ProductProfit]) -> ProfitTotals:
+    return ProfitTotals.model_validate(
+        {
+            name: sum((getattr(product, name) for product in products), ZERO)
+            for name in ProfitTotals.model_fields
+        }
+    )
+
+
+def _group_by_product(scope: ReportScope) -> Subquery:
+    return SUMS_BY_PRODUCT.where(_match_rollups(scope)).subquery()
 
 
 def _match_rollups(scope: ReportScope) -> ColumnElement[bool]:

@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import Date, Row, SQLColumnExpression, func, select
+from sqlalchemy import Date, Result, Row, SQLColumnExpression, func, select
 
 from ghalla.clock import get_current_time
 from ghalla.money import ZERO
@@ -88,7 +88,7 @@ def _build_hourly_chart(scope: ReportScope) -> SalesChart:
 def _group_sales(
     scope: ReportScope, key: SQLColumnExpression[Any]
 ) -> dict[Any, Row[Any, Any, Any]]:
-    rows = scope.session.execute(
+    rows: Result[Any, Any, Any] = scope.session.execute(
         select(
             key.label("key"),
             sum_column(SalesRollup.net_sales),
