@@ -29,7 +29,10 @@ def serve_with_worker(app: FastAPI, listener: socket.socket) -> None:
     # uvicorn raises the signal again after its shutdown. As KeyboardInterrupt, it lets the
     # caller's cleanup run.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
-    config = uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=1)
+    # A test process with a blocked event loop would otherwise reuse a connection that has closed.
+    config = uvicorn.Config(
+        app, log_level="warning", timeout_graceful_shutdown=1, timeout_keep_alive=600
+    )
     with suppress(KeyboardInterrupt):
         uvicorn.Server(config).run(sockets=[listener])
     stop_event.set()

@@ -44,6 +44,6 @@ test('tax', async ({ app }) => {
   await captureScreen(app, 'tax-archive');
   await goBack();
   await app.setServerReachable(false);
-  await app.getByText(t('common.needsConnection')).waitFor();
+  await app.getByText(t('onboarding.status.offline')).waitFor();
   await captureScreen(app, 'tax-status-offline');
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useTaxAlert } from '@/features/invoicing/hooks/useTaxAlert';
+import { NetworkError } from '@/shared/api/errors';
 import { Card } from '@/shared/components/Card';
 import { Notice } from '@/shared/components/Notice';
 import { QueryStatus } from '@/shared/components/QueryView';
@@ -23,6 +24,16 @@ export function TaxStatusScreen(): ReactNode {
   if (!status) {
     return (
       <Screen title={t('onboarding.status.title')}>
+        {query.error instanceof NetworkError ? (
+          <Notice
+            tone="neutral"
+            icon="cloud-off-outline"
+            text={t('onboarding.status.offline')}
+            onPress={() => query.refetch()}
+          />
+        ) : (
+          <QueryStatus query={query} />
+        )}
         {query.isError && (
           <>
             <Notice tone="warning" text={alert && t(`onboarding.alerts.${alert}`)} />
@@ -30,7 +41,6 @@ export function TaxStatusScreen(): ReactNode {
             <TaxActionsCard />
           </>
         )}
-        <QueryStatus query={query} />
       </Screen>
     );
   }
