@@ -1,5 +1,3 @@
-import { screen } from '@testing-library/react-native';
-
 import type { RouteTable } from '@/shared/navigation/routes';
 
 import { CountResultScreen } from './screens/CountResultScreen';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { type ActiveDevice, createOfflineDevice } from '@/dev/standIns/offlineDevice';
-import { createCategory } from '@/features/catalog/services/categories';
 import type { Product } from '@/features/catalog/repositories/productRepository';
+import { createCategory } from '@/features/catalog/services/categories';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
 import { createOnlineDevice } from '@/tests/helpers/onlineDevice';
 import { pressControl, pressKeys } from '@/tests/helpers/screens';

@@ -18,6 +18,7 @@ import { useLanguage } from '@/shared/hooks/useLanguage';
 import { getPrimaryName } from '@/shared/locales/names';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { layout } from '@/shared/theme/layout';
+import { layout } from '@/shared/theme/layout';
 import { formatDateTime } from '@/shared/utils/dates';
 
 import { CountHistoryRow } from '../components/CountHistoryRow';
@@ -47,6 +48,7 @@ export function CountsScreen({ navigation }: ScreenProps<'Counts'>): ReactNode {
       footer={<AppButton label={t(draft ? 'inventory.count.resume' : 'inventory.count.start')} onPress={start.run} />}
     >
       <FlashList
+        style={layout.contentColumn}
         data={counts}
         keyExtractor={count => count.id}
         renderItem={({ item }) => <CountHistoryRow count={item} />}

@@ -60,6 +60,7 @@ export function ProductStockScreen({ navigation, route }: ScreenProps<'ProductSt
         />
       )}
       <FlashList
+        style={layout.contentColumn}
         data={moves}
         keyExtractor={move => move.key}
         renderItem={({ item }) => <MoveRow move={item} sellMode={product.sellMode} />}

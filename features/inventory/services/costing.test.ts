@@ -1,7 +1,7 @@
-import vectors from '@/tests/vectors/averageCost.json';
 import type { Schemas } from '@/shared/api/types';
 import { decodeMoney, encodeMoney } from '@/shared/utils/money';
 import { decodeQuantity, encodeQuantity } from '@/shared/utils/quantity';
+import vectors from '@/tests/vectors/averageCost.json';
 
 import { applyMove, type Balance } from './costing';
 

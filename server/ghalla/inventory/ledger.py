@@ -130,15 +130,20 @@ class Ledger:
 
     def _post_late_move(self, move: NewMove, next_count: StockCountLine) -> StockMove:
         """The counted quantity already reflects move, which was booked as variance."""
+        if move.cost is None:
+            self._add_variance(next_count, -move.quantity)
+            return self._post_move(move, next_count.unit_cost)
+        # The count follows the receipt, so its variance is withdrawn while the average is
+        # computed, and the remainder is posted at the new average.
         level = self.levels[move.product_id]
         previous_average_cost = level.average_cost
-        self._add_variance(next_count, -move.quantity)
+        remaining_variance = next_count.variance - move.quantity
+        self._add_variance(next_count, -next_count.variance)
         row = self._post_move(move, next_count.unit_cost)
         if level.average_cost != previous_average_cost:
-            # The new average applies to the count, and to the late sales that follow the receipt.
             next_count.unit_cost = level.average_cost
-            if next_count.variance:
-                self._add_variance(next_count, ZERO)
+        if remaining_variance:
+            self._add_variance(next_count, remaining_variance)
         return row
 
     def _post_move(self, move: NewMove, default_unit_cost: Decimal) -> StockMove:

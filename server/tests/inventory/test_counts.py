@@ -81,6 +81,14 @@ def test_late_sale_after_a_late_purchase_is_valued_at_the_new_average(shop, devi
     assert sum_moves(shop, reference_id=count_id) == ("-1.000", "-4.00")
 
 
+def test_move_costs_equal_the_stock_value_after_a_late_first_purchase(shop, device):
+    product = device.add_product()
+    count_stock(device, product, "44.000", hour=11)
+    receive_stock(shop, product, "50", "250.00", hour=9)
+    device.sell_product(product, "5.000", occurred_at=get_instant(10))
+    assert sum_moves(shop) == ("44.000", "220.00")
+
+
 def test_count_dated_in_the_future_does_not_absorb_later_sales(shop, device, product):
     count_stock(device, product, "45.000", hour=1000)
     device.sell_product(product, "5.000")

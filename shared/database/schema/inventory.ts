@@ -1,7 +1,6 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Schemas } from '@/shared/api/types';
-import type { Instant } from '@/shared/utils/dates';
 import type { Halalas } from '@/shared/utils/money';
 import type { Thousandths } from '@/shared/utils/quantity';
 
