@@ -17,6 +17,8 @@ export interface SyncStatus {
   /** Whether the server answered the last sync cycle. */
   isOnline: boolean;
   isSyncing: boolean;
+  /** Why the last sync cycle failed, if it did. */
+  error?: unknown;
 }
 
 /** The dependencies that every service receives as its first parameter. */

@@ -18,3 +18,9 @@ export function saveSyncState(database: Database, state: SyncState): void {
 export function estimateServerTime({ database, platform }: ServiceContext): Instant {
   return platform.clock.getTime() + (findSyncState(database)?.clockOffsetMs ?? 0);
 }
+
+/** The server's own time at the last pull. No device clock affects it. */
+export function findLastPullTime(database: Database): Instant | undefined {
+  const state = findSyncState(database);
+  return state && state.pulledAt + state.clockOffsetMs;
+}

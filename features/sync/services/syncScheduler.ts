@@ -35,11 +35,11 @@ export function startSyncScheduler(context: ServiceContext): () => void {
     syncStatus.setState({ isSyncing: true });
     try {
       await runSyncCycle(context);
-      syncStatus.setState({ isOnline: true, isSyncing: false });
+      syncStatus.setState({ isOnline: true, isSyncing: false, error: undefined });
       events.emit('syncCompleted');
     } catch (error) {
       if (!(error instanceof NetworkError)) logger.error('Sync cycle failed', error);
-      syncStatus.setState({ isOnline: false, isSyncing: false });
+      syncStatus.setState({ isOnline: false, isSyncing: false, error });
     }
     isRunning = false;
     scheduleCycle();

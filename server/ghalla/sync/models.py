@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ghalla.stores.models import StoreRow
@@ -11,6 +11,9 @@ class ProcessedRecord(StoreRow):
     """The outcome of a pushed record. Its existence makes a replay change nothing."""
 
     __tablename__ = "processed_records"
+    __table_args__ = (
+        Index(None, "store_id", "processed_at", postgresql_where=text("error_code IS NOT NULL")),
+    )
 
     device_id: Mapped[UUID] = mapped_column(ForeignKey("devices.id"), primary_key=True)
     id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -4,12 +4,21 @@ from fastapi import APIRouter, Query
 
 from ghalla.database import DatabaseSession
 from ghalla.devices.dependencies import BoundDevice
-from ghalla.sync import pull, push
+from ghalla.stores.access import Approver
+from ghalla.sync import pull, push, review
+from ghalla.sync.review_schemas import (
+    FailedRecordPage,
+    FlagPage,
+    FlagReviewRequest,
+    PageCursor,
+    ReviewCounts,
+)
 from ghalla.sync.schemas import PullResponse, PushRequest, PushResponse
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
 Cursor = Annotated[str | None, Query(pattern=pull.CURSOR_PATTERN)]
+PageQuery = Annotated[PageCursor, Query()]
 
 
 @router.post("/push")
@@ -22,3 +31,26 @@ def pull_changes(
     session: DatabaseSession, device: BoundDevice, since: Cursor = None
 ) -> PullResponse:
     return pull.pull_changes(session, device, since)
+
+
+@router.get("/review-counts")
+def count_review_entries(caller: Approver) -> ReviewCounts:
+    return review.count_review_entries(caller)
+
+
+@router.get("/failed-records")
+def list_failed_records(caller: Approver, cursor: PageQuery) -> FailedRecordPage:
+    """The refused records of the other devices in the caller's branches."""
+    return review.read_failed_record_page(caller, cursor)
+
+
+@router.get("/flags")
+def list_flags(caller: Approver, cursor: PageQuery) -> FlagPage:
+    """The unreviewed flags in the caller's branches."""
+    return review.read_flag_page(caller, cursor)
+
+
+@router.post("/flags/review", status_code=204)
+def mark_flags_reviewed(body: FlagReviewRequest, caller: Approver) -> None:
+    """An id that is already reviewed, or outside the caller's branches, is ignored."""
+    review.mark_flags_reviewed(caller, body.flag_ids)

@@ -765,6 +765,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("device_id", "id", name=op.f("pk_processed_records")),
     )
+    op.create_index(
+        op.f("ix_processed_records_store_id_processed_at"),
+        "processed_records",
+        ["store_id", "processed_at"],
+        unique=False,
+        postgresql_where=sa.text("error_code IS NOT NULL"),
+    )
     op.create_table(
         "purchase_lines",
         sa.Column("purchase_id", sa.Uuid(), nullable=False),
