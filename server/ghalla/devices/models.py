@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from ghalla.clock import get_current_time
@@ -70,7 +70,9 @@ class RecordFlag(StoreRow):
     """An anomaly in a record that the server accepted, for a manager to review."""
 
     __tablename__ = "record_flags"
-    __table_args__ = (Index(None, "store_id", "created_at"),)
+    __table_args__ = (
+        Index(None, "store_id", "created_at", postgresql_where=text("reviewed_at IS NULL")),
+    )
 
     id: Mapped[IdColumn]
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"))
@@ -80,3 +82,5 @@ class RecordFlag(StoreRow):
     subject: Mapped[str]
     """What the flag is about, as users know it: an invoice number or a product name."""
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    reviewed_at: Mapped[datetime | None]
+    reviewed_by: Mapped[UUID | None] = mapped_column(ForeignKey("members.id"))

@@ -818,12 +818,17 @@ def upgrade() -> None:
         ),
         sa.Column("subject", sa.Text(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("reviewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("reviewed_by", sa.Uuid(), nullable=True),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(
             ["branch_id"], ["branches.id"], name=op.f("fk_record_flags_branch_id")
         ),
         sa.ForeignKeyConstraint(
             ["device_id"], ["devices.id"], name=op.f("fk_record_flags_device_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["reviewed_by"], ["members.id"], name=op.f("fk_record_flags_reviewed_by")
         ),
         sa.ForeignKeyConstraint(["store_id"], ["stores.id"], name=op.f("fk_record_flags_store_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_record_flags")),
@@ -833,6 +838,7 @@ def upgrade() -> None:
         "record_flags",
         ["store_id", "created_at"],
         unique=False,
+        postgresql_where=sa.text("reviewed_at IS NULL"),
     )
     op.create_table(
         "sales",
