@@ -18,7 +18,6 @@ import { useLanguage } from '@/shared/hooks/useLanguage';
 import { getPrimaryName } from '@/shared/locales/names';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { layout } from '@/shared/theme/layout';
-import { layout } from '@/shared/theme/layout';
 import { formatDateTime } from '@/shared/utils/dates';
 
 import { CountHistoryRow } from '../components/CountHistoryRow';
