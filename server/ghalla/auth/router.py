@@ -44,15 +44,18 @@ def verify_code(
 ) -> TokenResponse:
     contact = normalize_contact(body.contact)
     redeem_code(session, settings, contact, body.code)
-    return issue_tokens(session, Login(user=ensure_user(session, contact)))
+    return issue_tokens(session, settings, Login(user=ensure_user(session, contact)))
 
 
 @router.post("/refresh")
-def refresh_tokens(body: RefreshRequest, session: DatabaseSession) -> TokenResponse:
+def refresh_tokens(
+    body: RefreshRequest, session: DatabaseSession, settings: CurrentSettings
+) -> TokenResponse:
     """Issue a new token pair. The presented token stays valid until the new pair is used."""
-    return issue_tokens(session, authenticate_refresh_token(session, body.refresh_token))
+    login = authenticate_refresh_token(session, settings, body.refresh_token)
+    return issue_tokens(session, settings, login)
 
 
 @router.post("/sign-out", status_code=204)
-def revoke_login(body: RefreshRequest, session: DatabaseSession) -> None:
-    session.delete(authenticate_refresh_token(session, body.refresh_token))
+def revoke_login(body: RefreshRequest, session: DatabaseSession, settings: CurrentSettings) -> None:
+    session.delete(authenticate_refresh_token(session, settings, body.refresh_token))

@@ -4,12 +4,14 @@ import hashlib
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.orm import Session
 
 from ghalla.auth.models import Login, TokenPair
+from ghalla.auth.refresh_tokens import RefreshClaims, decrypt_claims, encrypt_claims
 from ghalla.auth.schemas import TokenResponse
 from ghalla.clock import get_current_time
+from ghalla.config import Settings
 from ghalla.errors import UnauthorizedError
 
 SESSION_TOKEN_LIFETIME = timedelta(hours=1)
@@ -24,37 +26,58 @@ def hash_token(token: str) -> str:
     return hashlib.sha256(token.encode()).hexdigest()
 
 
-def issue_tokens(session: Session, login: Login) -> TokenResponse:
-    tokens = TokenResponse(session_token=generate_token(), refresh_token=generate_token())
+def issue_tokens(session: Session, settings: Settings, login: Login) -> TokenResponse:
+    session.add(login)
+    session.flush()  # Assigns the id of a new login.
+    claims = RefreshClaims(login.id, get_current_time())
+    tokens = TokenResponse(
+        session_token=generate_token(), refresh_token=encrypt_claims(settings, claims)
+    )
     session.add(
         TokenPair(
             login=login,
             session_token_hash=hash_token(tokens.session_token),
             refresh_token_hash=hash_token(tokens.refresh_token),
+            issued_at=claims.issued_at,
         )
     )
     return tokens
 
 
 def authenticate_session_token(session: Session, token: str) -> Login:
-    condition = TokenPair.session_token_hash == hash_token(token)
-    return _authenticate_pair(session, condition, SESSION_TOKEN_LIFETIME)
+    pair = session.scalar(select(TokenPair).filter_by(session_token_hash=hash_token(token)))
+    return _authenticate_pair(session, pair, SESSION_TOKEN_LIFETIME)
 
 
-def authenticate_refresh_token(session: Session, token: str) -> Login:
-    condition = TokenPair.refresh_token_hash == hash_token(token)
-    return _authenticate_pair(session, condition, REFRESH_TOKEN_LIFETIME)
+def authenticate_refresh_token(session: Session, settings: Settings, token: str) -> Login:
+    pair = session.scalar(select(TokenPair).filter_by(refresh_token_hash=hash_token(token)))
+    if pair is None and (login := _find_restored_login(session, settings, token)):
+        return login
+    return _authenticate_pair(session, pair, REFRESH_TOKEN_LIFETIME)
 
 
-def _authenticate_pair(
-    session: Session, condition: ColumnElement[bool], lifetime: timedelta
-) -> Login:
-    pair = session.scalar(select(TokenPair).where(condition))
+def _authenticate_pair(session: Session, pair: TokenPair | None, lifetime: timedelta) -> Login:
     if pair is None or pair.issued_at + lifetime <= get_current_time():
         raise UnauthorizedError("invalid_token", "the token is unknown, expired or revoked")
     if not pair.is_used:
         _revoke_predecessors(session, pair)
     return pair.login
+
+
+def _find_restored_login(session: Session, settings: Settings, refresh_token: str) -> Login | None:
+    """Return the login of a token whose pair was lost in a restore from backup.
+
+    The only other causes of a missing pair are a deleted login and the use of a later pair.
+    """
+    claims = decrypt_claims(settings, refresh_token)
+    if claims is None or claims.issued_at + REFRESH_TOKEN_LIFETIME <= get_current_time():
+        return None
+    used_successors = select(TokenPair).where(
+        TokenPair.login_id == Login.id, TokenPair.is_used, TokenPair.issued_at >= claims.issued_at
+    )
+    return session.scalar(
+        select(Login).where(Login.id == claims.login_id, ~used_successors.exists())
+    )
 
 
 def _revoke_predecessors(session: Session, pair: TokenPair) -> None:
