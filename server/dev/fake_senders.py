@@ -1,13 +1,14 @@
 """An e-mail and SMS sender that keeps sign-in codes instead of delivering them."""
 
 import re
+from collections.abc import MutableMapping
 from dataclasses import dataclass, field
 
 
 @dataclass
 class FakeSender:
     should_print: bool = False
-    codes_by_contact: dict[str, str] = field(default_factory=dict)
+    codes_by_contact: MutableMapping[str, str] = field(default_factory=dict)
 
     def send_email(self, recipient: str, subject: str, body: str) -> None:
         self._store_code(recipient, body)

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 
-from fastapi.testclient import TestClient
+import httpx
 
 
 def read_json(response):
@@ -13,7 +13,7 @@ def read_json(response):
 class SignedInClient:
     """Sends requests with one user's session token."""
 
-    client: TestClient
+    client: httpx.Client
     contact: str
     tokens: dict
 

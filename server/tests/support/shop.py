@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from fastapi.testclient import TestClient
+import httpx
 from sqlalchemy import select
 
 from dev.demo.store import DEMO_SETUP
@@ -24,7 +24,7 @@ def build_store_setup():
 
 @dataclass
 class Server:
-    client: TestClient
+    client: httpx.Client
     sender: FakeSender
     session_factory: SessionFactory
 
