@@ -5,6 +5,7 @@ from sqlalchemy import tuple_
 from ghalla.purchasing.models import Purchase
 from ghalla.purchasing.schemas import PurchasePage, PurchasePageQuery, PurchaseResponse
 from ghalla.stores.access import Caller
+from ghalla.stores.models import Branch
 
 PAGE_SIZE = 30
 
@@ -12,7 +13,7 @@ PAGE_SIZE = 30
 def list_purchases(caller: Caller, query: PurchasePageQuery) -> PurchasePage:
     statement = (
         caller.select_rows(Purchase)
-        .filter_by(branch_id=query.branch_id)
+        .filter_by(branch_id=caller.get_row(Branch, query.branch_id).id)
         .where(tuple_(Purchase.received_at, Purchase.id) < (query.received_before, query.last_id))
         .order_by(Purchase.received_at.desc(), Purchase.id.desc())
     )

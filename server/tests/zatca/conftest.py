@@ -1,11 +1,8 @@
 import pytest
-from sqlalchemy import update
 
 from ghalla.zatca.client import get_zatca_client
-from ghalla.zatca.models import Csid
-from ghalla.zatca.worker import ReportingWorker
 from tests.zatca.fatoora_mock import serve_fatoora_mock
-from tests.zatca.support import RecordingZatcaClient
+from tests.zatca.support import RecordingZatcaClient, create_isolated_worker
 
 
 @pytest.fixture
@@ -15,10 +12,7 @@ def zatca(server):
 
 @pytest.fixture
 def worker(server, settings, zatca):
-    """A worker that sees only this test's documents: the queues of earlier tests are suspended."""
-    with server.session_factory.begin() as session:
-        session.execute(update(Csid).values(next_report_at=None))
-    return ReportingWorker(server.session_factory, settings, zatca)
+    return create_isolated_worker(server, settings, zatca)
 
 
 @pytest.fixture

@@ -1,9 +1,13 @@
 from datetime import timedelta
 from uuid import uuid4
 
+from sqlalchemy import update
+
 from dev.fake_certificates import issue_certificate, parse_csr
 from ghalla.clock import get_current_time
+from ghalla.zatca.models import Csid
 from ghalla.zatca.verification import verify_document
+from ghalla.zatca.worker import ReportingWorker
 from tests.support.api import read_json
 from tests.support.device import build_sale_line
 
@@ -33,6 +37,13 @@ class RecordingZatcaClient:
 
     def stop_failing(self):
         self.before_report = lambda invoice_number: None
+
+
+def create_isolated_worker(server, settings, zatca_client):
+    """Return a worker that sees only later documents: the queues of earlier tests are suspended."""
+    with server.session_factory.begin() as session:
+        session.execute(update(Csid).values(next_report_at=None))
+    return ReportingWorker(server.session_factory, settings, zatca_client)
 
 
 def report_due_documents(worker):
