@@ -2,6 +2,7 @@
 declare namespace NodeJS {
   interface ProcessEnv {
     EXPO_PUBLIC_SERVER_URL?: string;
+    BENCHMARK_DIRECTORY?: string;
     CHROMIUM_PATH?: string;
     INIT_CWD?: string;
     PATH?: string;

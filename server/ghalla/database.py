@@ -1,17 +1,23 @@
 """The declarative base, column types and the per-request session."""
 
-from collections.abc import Iterator
+from collections.abc import AsyncIterator, Callable, Iterator
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
-from typing import Annotated
+from typing import Annotated, TypeVar
 from uuid import UUID, uuid4
 
 from fastapi import Depends, Request
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import DateTime, Engine, Enum, MetaData, Numeric, Text, create_engine, make_url
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
+MAX_OPEN_SESSIONS = 32
+"""Below the 40 threads that run endpoints. With more sessions than threads, requests that wait for
+a connection can occupy every thread, while those that hold a connection wait for a thread."""
+
+ResultT = TypeVar("ResultT")
 
 IdColumn = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
 MoneyColumn = Annotated[Decimal, mapped_column(Numeric(10, 2))]
@@ -59,7 +65,27 @@ def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
 
 
-def open_session(request: Request) -> Iterator[Session]:
+async def run_in_session(request: Request, work: Callable[[Session], ResultT]) -> ResultT:
+    """Run work in a transaction of its own, for an asynchronous endpoint."""
+
+    def run_transaction() -> ResultT:
+        with request.app.state.session_factory() as session:
+            result = work(session)
+            session.commit()
+        return result
+
+    async with request.app.state.session_semaphore:
+        return await run_in_threadpool(run_transaction)
+
+
+async def acquire_session_permit(request: Request) -> AsyncIterator[None]:
+    async with request.app.state.session_semaphore:
+        yield
+
+
+def open_session(
+    request: Request, _permit: Annotated[None, Depends(acquire_session_permit, scope="function")]
+) -> Iterator[Session]:
     """Commit when the endpoint returns and roll back when it raises."""
     with request.app.state.session_factory() as session:
         yield session

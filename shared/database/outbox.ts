@@ -1,5 +1,5 @@
 /** The queue of offline writes. A record is appended in the transaction of the write that it describes. */
-import { and, count, eq, inArray } from 'drizzle-orm';
+import { and, count, eq, inArray, lt } from 'drizzle-orm';
 
 import type { DeviceRecord, RecordPayload, RecordType, Schemas } from '../api/types';
 import type { ServiceContext } from '../context/ServiceContext';
@@ -103,4 +103,18 @@ export function saveRecordResult(
 
 export function requeueRecords(database: Database, status: OutboxStatus): void {
   database.update(outbox).set({ status: 'pending' }).where(eq(outbox.status, status)).run();
+}
+
+/** Considers only the oldest `limit` records, so its cost does not grow with the outbox. */
+export function deleteAcknowledgedRecords(database: Database, answeredBefore: Instant, limit: number): void {
+  const oldestRecords = database
+    .select({ sequenceNumber: outbox.sequenceNumber })
+    .from(outbox)
+    .where(eq(outbox.status, 'acknowledged'))
+    .orderBy(outbox.sequenceNumber)
+    .limit(limit);
+  database
+    .delete(outbox)
+    .where(and(inArray(outbox.sequenceNumber, oldestRecords), lt(outbox.answeredAt, answeredBefore)))
+    .run();
 }

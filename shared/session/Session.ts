@@ -57,6 +57,11 @@ export class Session {
     return this.store.getState().logins.find(login => login.userId === userId);
   }
 
+  /** For sync, where any member's login will do because each record names its own actor. */
+  findAnyLogin(): Login | undefined {
+    return this.findLogin() ?? this.store.getState().logins[0];
+  }
+
   saveLogin(login: Login): Promise<void> {
     return this.updateState({ logins: [...this.listOtherLogins(login.userId), login] });
   }

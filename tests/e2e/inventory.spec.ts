@@ -29,7 +29,7 @@ test('acceptance 6: selling 1.5 kg of 5 kg with a reorder level of 4 shows a bad
   await expect(otherApp.getByLabel('Stock, 1 low')).toContainText('1');
 });
 
-test('acceptance 7: 2 kg of waste at an average cost of 3.00 lowers the stock by 2 kg', async ({ app }) => {
+test('waste appears with its cost in the stock history of its product', async ({ app }) => {
   await setUpNewStore(app);
   await addProduct(app);
   await receivePurchase(app, { product: TOMATOES, quantity: '10', unitCost: '3' });

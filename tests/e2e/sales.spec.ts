@@ -34,7 +34,7 @@ async function printReceipt(app: AppPage) {
   return parseQrTags(payload!);
 }
 
-test('acceptance 4: three offline sales print with QR codes, and their count clears on reconnect', async ({ app }) => {
+test('sales that were printed offline show as reported after a reconnect', async ({ app }) => {
   await openShift(app);
   await app.setServerReachable(false);
   for (const weight of ['1', '2', '3']) {

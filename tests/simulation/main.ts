@@ -1,4 +1,4 @@
-/** `npm run simulate -- --seed N --steps N`. See docs/simulation.md. */
+/** `npm run simulate -- --seed N --steps N`. See docs/sync.md. */
 import { randomInt } from 'node:crypto';
 import { parseArgs } from 'node:util';
 
@@ -6,7 +6,7 @@ import { runScript } from '@/dev/scripts/commandLine';
 
 import { runSimulation } from './runSimulation';
 
-const MAX_PRINTED_DETAILS = 10;
+const MAX_PRINTED_DETAILS = 4;
 
 function parseInteger(name: string, text: string): number {
   if (!/^\d{1,9}$/.test(text)) throw new Error(`Expected an integer from 0 to 999999999, found --${name} ${text}`);

@@ -1,9 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { SAMPLE_SETUP } from '@/dev/standIns/sampleStore';
 import { recordWaste } from '@/features/inventory/services/waste';
 import { closeShift } from '@/features/sales/services/closeShift';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
-import { SAMPLE_SETUP } from '@/dev/standIns/sampleStore';
 import { readData } from '@/shared/api/client';
 import { createOnlineDevice, type OnlineDevice } from '@/tests/helpers/onlineDevice';
 import { buyProduct } from '@/tests/helpers/purchasing';

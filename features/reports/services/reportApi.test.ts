@@ -1,6 +1,7 @@
 import { closeShift } from '@/features/sales/services/closeShift';
 import { openShift } from '@/features/shifts/services/openShift';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
+import { findSyncState, saveSyncState } from '@/shared/database/syncState';
 import { DAY_MS, formatDate } from '@/shared/utils/dates';
 import { createOnlineDevice } from '@/tests/helpers/onlineDevice';
 
@@ -10,7 +11,7 @@ test('the shifts export includes the days beyond the first page', async () => {
   const device = await createOnlineDevice();
   const now = Date.now();
   for (let daysAgo = 17; daysAgo > 1; daysAgo -= 1) {
-    device.platform.clock.getTime = () => now - daysAgo * DAY_MS;
+    saveSyncState(device.database, { ...findSyncState(device.database)!, clockOffsetMs: -daysAgo * DAY_MS });
     closeShift(device, device.actor, 0);
     openShift(device, device.actor, 0);
   }

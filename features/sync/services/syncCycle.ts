@@ -1,21 +1,34 @@
 import { uploadPriorDecisions } from '@/features/invoicing/services/priorDecisions';
 import { LONG_REQUEST_TIMEOUT_MS, readData } from '@/shared/api/client';
 import { hasErrorCode } from '@/shared/api/errors';
+import type { DeviceRecord } from '@/shared/api/types';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
-import { runTransaction } from '@/shared/database/database';
+import { type Database, runTransaction } from '@/shared/database/database';
 import { listPendingRecords, saveRecordResult } from '@/shared/database/outbox';
 import { findSyncState } from '@/shared/database/syncState';
+import { decodeInstant } from '@/shared/utils/dates';
 import { requireValue } from '@/shared/utils/errors';
 
 import { applyPullPage } from './applyPullPage';
+import { pruneHistory } from './pruneHistory';
 
 const PUSH_BATCH_SIZE = 50;
-const LOST_ACCESS_CODES = ['invalid_token', 'not_a_member', 'device_not_permitted'];
+/** Far below the server's limit on a body, and small enough to upload over a weak connection. */
+const MAX_BATCH_CHARACTERS = 1_500_000;
 
-/** Pushes every pending record, then pulls. Any member's login will do, because each record names its own actor. */
-export async function runSyncCycle(context: ServiceContext): Promise<void> {
+const lastCyclesByDatabase = new WeakMap<Database, Promise<void>>();
+
+/** Pushes every pending record, then pulls. A cycle starts after the previous one has ended. */
+export function runSyncCycle(context: ServiceContext): Promise<void> {
+  const previousCycle = lastCyclesByDatabase.get(context.database) ?? Promise.resolve();
+  const cycle = Promise.allSettled([previousCycle]).then(() => exchangeRecords(context));
+  lastCyclesByDatabase.set(context.database, cycle);
+  return cycle;
+}
+
+async function exchangeRecords(context: ServiceContext): Promise<void> {
   const { session, database } = context;
-  const login = session.findLogin() ?? session.store.getState().logins[0];
+  const login = session.findAnyLogin();
   if (!login) return;
   try {
     do {
@@ -23,26 +36,27 @@ export async function runSyncCycle(context: ServiceContext): Promise<void> {
       await pullChanges(context, login.userId);
     } while (listPendingRecords(database, 1).length > 0);
   } catch (error) {
-    if (!hasErrorCode(error, ...LOST_ACCESS_CODES)) throw error;
-    await session.removeLogin(login.userId);
-    await runSyncCycle(context);
+    if (hasErrorCode(error, 'not_a_member', 'device_not_permitted')) await session.removeLogin(login.userId);
+    // The session itself removes a login whose refresh is refused. Another member's login then takes over.
+    if (session.findLogin(login.userId)) throw error;
+    await exchangeRecords(context);
   }
 }
 
-async function pushPendingRecords({ database, platform, session }: ServiceContext, userId: string): Promise<void> {
+async function pushPendingRecords({ database, session }: ServiceContext, userId: string): Promise<void> {
   const api = session.createApi({ userId, timeoutMs: LONG_REQUEST_TIMEOUT_MS });
   await uploadPriorDecisions(database, api);
   for (;;) {
-    const records = listPendingRecords(database, PUSH_BATCH_SIZE);
+    const records = selectBatch(database);
     const epoch = findSyncState(database)?.epoch;
     // Without an epoch the device could not tell that a restore had undone its push, so it pulls first.
     if (records.length === 0 || !epoch) return;
     try {
-      const { results } = await readData(api.POST('/sync/push', { body: { epoch, records } }));
+      const { results, server_time } = await readData(api.POST('/sync/push', { body: { epoch, records } }));
       runTransaction(database, () => {
         records.forEach((record, index) => {
           const result = requireValue(results[index], `the result of record ${record.id}`);
-          saveRecordResult(database, record.sequence_number, result, platform.clock.getTime());
+          saveRecordResult(database, record.sequence_number, result, decodeInstant(server_time));
         });
       });
     } catch (error) {
@@ -53,12 +67,24 @@ async function pushPendingRecords({ database, platform, session }: ServiceContex
   }
 }
 
+/** The first record is included whatever its size. */
+function selectBatch(database: Database): DeviceRecord[] {
+  const batch: DeviceRecord[] = [];
+  let characterCount = 0;
+  for (const record of listPendingRecords(database, PUSH_BATCH_SIZE)) {
+    characterCount += JSON.stringify(record).length;
+    if (characterCount > MAX_BATCH_CHARACTERS && batch.length > 0) break;
+    batch.push(record);
+  }
+  return batch;
+}
+
 async function pullChanges(context: ServiceContext, userId: string): Promise<void> {
   const api = context.session.createApi({ userId });
   for (;;) {
     const since = findSyncState(context.database)?.cursor;
     const page = await readData(api.GET('/sync/pull', { params: { query: { since } } }));
     applyPullPage(context, page);
-    if (!page.has_more) return;
+    if (!page.has_more) return pruneHistory(context.database, decodeInstant(page.server_time));
   }
 }

@@ -18,12 +18,13 @@ from ghalla.migrations.runner import migrate_database
 from ghalla.operations.logs import configure_logging
 from ghalla.operations.restore import start_new_epoch
 from ghalla.operations.settings import ProductionSettings
+from ghalla.sync.long_poll import LONG_POLL_TIMEOUT_SECONDS
 from ghalla.zatca.fatoora import FatooraClient
 from ghalla.zatca.worker import ReportingWorker
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
-SHUTDOWN_TIMEOUT_SECONDS = 10
+SHUTDOWN_TIMEOUT_SECONDS = LONG_POLL_TIMEOUT_SECONDS + 5
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 

@@ -6,13 +6,15 @@ writer holds the lock from the increment until its commit, so versions commit in
 
 from uuid import UUID
 
-from sqlalchemy import event
+from sqlalchemy import event, func
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, SessionTransaction
 
 from ghalla.stores.models import StoreVersion, Versioned
 
 WRITE_VERSION_KEY = "write_version"
+CHANGE_CHANNEL = "store_changes"
+"""Receives the store id when a write commits."""
 
 
 def lock_store(session: Session, store_id: UUID) -> StoreVersion:
@@ -26,7 +28,7 @@ def lock_store(session: Session, store_id: UUID) -> StoreVersion:
         .on_conflict_do_update(
             index_elements=[StoreVersion.store_id], set_={"version": StoreVersion.version + 1}
         )
-        .returning(StoreVersion),
+        .returning(StoreVersion, func.pg_notify(CHANGE_CHANNEL, str(store_id))),
         execution_options={"populate_existing": True},
     ).one()
     session.info[WRITE_VERSION_KEY] = store_version.version

@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 from datetime import timedelta
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import Select, select, union_all, update
 from sqlalchemy.orm import Session
@@ -39,7 +40,7 @@ def pull_changes(session: Session, device: Device, cursor: str | None) -> PullRe
         for domain, fields in queries.items()
     }
     return PullResponse(
-        cursor=f"{store_version.epoch}:{end_version}",
+        cursor=format_cursor(store_version.epoch, end_version),
         epoch=store_version.epoch,
         has_more=end_version < store_version.version,
         server_time=get_current_time(),
@@ -47,6 +48,10 @@ def pull_changes(session: Session, device: Device, cursor: str | None) -> PullRe
         device=DeviceResponse.model_validate(device),
         changes=Changes.model_validate(changes),
     )
+
+
+def format_cursor(epoch: UUID, version: int) -> str:
+    return f"{epoch}:{version}"
 
 
 def _update_last_sync_time(session: Session, device: Device) -> None:

@@ -60,7 +60,7 @@ def push_records(session: Session, device: Device, request: PushRequest) -> Push
     batch = Batch(session, device, {member.id: member for member in enrolled_members})
     results = [batch.process_record(record) for record in request.records]
     update_rollups(session, device.store_id)
-    return PushResponse(results=results)
+    return PushResponse(results=results, server_time=get_current_time())
 
 
 @dataclass(frozen=True)

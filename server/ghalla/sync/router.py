@@ -1,11 +1,12 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Request
 
+from ghalla.auth.dependencies import BearerCredentials
 from ghalla.database import DatabaseSession
 from ghalla.devices.dependencies import BoundDevice
 from ghalla.stores.access import Approver
-from ghalla.sync import pull, push, review
+from ghalla.sync import long_poll, pull, push, review
 from ghalla.sync.review_schemas import (
     FailedRecordPage,
     FlagPage,
@@ -13,7 +14,7 @@ from ghalla.sync.review_schemas import (
     PageCursor,
     ReviewCounts,
 )
-from ghalla.sync.schemas import PullResponse, PushRequest, PushResponse
+from ghalla.sync.schemas import ChangeNotice, PullResponse, PushRequest, PushResponse
 
 router = APIRouter(prefix="/sync", tags=["sync"])
 
@@ -31,6 +32,16 @@ def pull_changes(
     session: DatabaseSession, device: BoundDevice, since: Cursor = None
 ) -> PullResponse:
     return pull.pull_changes(session, device, since)
+
+
+@router.get("/changes")
+async def wait_for_changes(
+    request: Request,
+    bearer: BearerCredentials,
+    since: Annotated[str, Query(pattern=pull.CURSOR_PATTERN)],
+) -> ChangeNotice:
+    """A long poll. It answers once the store has changed after `since`, or after 20 seconds."""
+    return ChangeNotice(has_changes=await long_poll.wait_for_changes(request, bearer, since))
 
 
 @router.get("/review-counts")

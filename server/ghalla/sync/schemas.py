@@ -36,6 +36,11 @@ class RecordResult(Schema):
 class PushResponse(Schema):
     results: list[RecordResult]
     """One result for each record, in request order."""
+    server_time: datetime
+
+
+class ChangeNotice(Schema):
+    has_changes: bool
 
 
 class PullResponse(Schema):

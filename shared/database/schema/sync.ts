@@ -14,6 +14,7 @@ export const outbox = sqliteTable(
     actorId: text().notNull(),
     approvedBy: text(),
     occurredAt: integer().notNull(),
+    /** By the server's clock. */
     answeredAt: integer(),
     errorCode: text(),
     errorMessage: text(),

@@ -15,7 +15,7 @@ const INVARIANTS: Record<string, Invariant> = {
   ...STOCK_INVARIANTS,
   ...DEVICE_INVARIANTS,
   ...REPORT_INVARIANTS,
-  'a sync cycle fails only with a network error': ({ devices }) => devices.flatMap(device => device.syncErrors),
+  'a sync cycle fails only with a transient error': ({ devices }) => devices.flatMap(device => device.syncErrors),
   'no response has a 5xx status': ({ network }) => network.serverErrors,
   'the server logs no error': ({ server }) => server.errorLines,
 };

@@ -1,5 +1,5 @@
-import { listActiveProducts, type Product } from '@/features/catalog/repositories/productRepository';
 import { SCOPES_BY_PRECEDENCE } from '@/features/catalog/repositories/priceRepository';
+import { listActiveProducts, type Product } from '@/features/catalog/repositories/productRepository';
 import { changePrices } from '@/features/catalog/services/changePrices';
 import { QUANTITY_SCALE, type SellMode, type Thousandths } from '@/shared/utils/quantity';
 import { addProduct } from '@/tests/helpers/selling';

@@ -1,3 +1,5 @@
+import { and, eq } from 'drizzle-orm';
+
 import { updateProduct } from '@/features/catalog/services/saveProduct';
 import { checkClock } from '@/features/invoicing/services/clockCheck';
 import { replaceDocument } from '@/features/onboarding/services/replaceDocument';
@@ -8,7 +10,7 @@ import { addToCart, setCartDiscount } from '@/features/sales/services/cartEditin
 import { computeCartTotals } from '@/features/sales/services/cartTotals';
 import { closeShift } from '@/features/sales/services/closeShift';
 import { getReceipt } from '@/features/sales/services/receipt';
-import { getRefundableSale, canVoidSale } from '@/features/sales/services/refundableSale';
+import { canVoidSale, getRefundableSale } from '@/features/sales/services/refundableSale';
 import { getReturnableQuantity } from '@/features/sales/services/refundAmounts';
 import { refundSale } from '@/features/sales/services/refundSale';
 import { openShift } from '@/features/shifts/services/openShift';
@@ -20,9 +22,8 @@ import { documents } from '@/shared/database/schema/invoicing';
 import { requireValue } from '@/shared/utils/errors';
 import { HALALAS_PER_RIYAL } from '@/shared/utils/money';
 import { buildReturnRequest, payCartBySplit, payCartInCash } from '@/tests/helpers/selling';
-import { and, eq } from 'drizzle-orm';
 
-import { ignoreNetworkError } from '../SimulatedDevice';
+import { ignoreTransientError } from '../SimulatedDevice';
 import type { Step } from '../simulationState';
 import { drawEntries, drawQuantity } from './products';
 import { buildMoveRows } from './stock';
@@ -105,6 +106,6 @@ export async function requestReplacements({ device: { app }, index }: Step): Pro
     }
     if (countUnsyncedRecords(app.database, 'product') === 0) await requestAllResubmissions(app);
   } catch (error) {
-    ignoreNetworkError(error);
+    ignoreTransientError(error);
   }
 }

@@ -1,0 +1,11 @@
+import { setTimeout } from 'node:timers/promises';
+
+const POLL_INTERVAL_MS = 5;
+
+export async function waitUntil(isSatisfied: () => boolean, timeoutMs = 30_000): Promise<void> {
+  const deadline = performance.now() + timeoutMs;
+  while (!isSatisfied()) {
+    if (performance.now() > deadline) throw new Error(`${String(isSatisfied)} is false after timeoutMs=${timeoutMs}`);
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+}
