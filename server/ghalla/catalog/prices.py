@@ -1,46 +1,25 @@
 """Store prices and their branch overrides. Within a scope, the latest edit wins."""
 
-from collections.abc import Collection
 from datetime import datetime
-from decimal import Decimal
-from uuid import UUID
-
-from sqlalchemy import select
-from sqlalchemy.orm import Session
 
 from ghalla.catalog.models import BranchPrice, PriceChange, PriceScope, Product
 from ghalla.catalog.schemas import PriceChangeData, PriceChangeRecord
 from ghalla.catalog.service import get_edit_time
-from ghalla.devices.records import RecordContext
+from ghalla.devices.records import RecordContext, RecordRun
 from ghalla.stores.audit import AuditAction
 
 
-def find_effective_prices(
-    session: Session, branch_id: UUID, products: Collection[Product], instant: datetime
-) -> dict[UUID, Decimal]:
-    """Return the price in effect at branch_id at instant, by product id, in one query.
-
-    A product is omitted if its price was edited after instant, since only current rows are read.
-    """
-    prices = {row.id: row.price for row in products if row.price_updated_at <= instant}
-    overrides = session.scalars(
-        select(BranchPrice).where(
-            BranchPrice.branch_id == branch_id,
-            BranchPrice.product_id.in_([product.id for product in products]),
-        )
-    )
-    for override in sorted(overrides, key=lambda row: list(PriceScope).index(row.scope)):
-        is_expired = override.expires_at is not None and override.expires_at <= instant
-        if override.updated_at > instant:
-            prices.pop(override.product_id, None)
-        elif override.price is not None and not is_expired:
-            prices[override.product_id] = override.price
-    return prices
+def change_prices(run: RecordRun[PriceChangeRecord]) -> None:
+    first_context, _ = run[0]
+    products = first_context.find_rows(Product, {record.payload.product_id for _, record in run})
+    for context, record in run:
+        _change_price(context, record, products.get(record.payload.product_id))
 
 
-def change_price(context: RecordContext, record: PriceChangeRecord) -> None:
+def _change_price(
+    context: RecordContext, record: PriceChangeRecord, product: Product | None
+) -> None:
     change, edited_at = record.payload, get_edit_time(record)
-    product = context.find_row(Product, change.product_id)
     _add_history_entry(context, product.name_ar if product else "", change, edited_at)
     if change.scope is not PriceScope.STORE:
         _save_branch_price(context, change, edited_at)

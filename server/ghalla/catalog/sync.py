@@ -19,17 +19,19 @@ from ghalla.catalog.schemas import (
 )
 from ghalla.clock import get_current_time
 from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordHandler
+from ghalla.devices.records import ChangeQueries, RecordHandler, apply_each
 from ghalla.schemas import Schema
 from ghalla.stores.permissions import Permission
 
 PULLED_HISTORY_AGE = timedelta(days=90)
 
 RECORD_HANDLERS: list[RecordHandler[Any]] = [
-    RecordHandler(CategoryRecord, Permission.MANAGE_CATALOG, service.save_category),
-    RecordHandler(ProductRecord, Permission.MANAGE_CATALOG, service.save_product),
-    RecordHandler(PriceChangeRecord, Permission.MANAGE_CATALOG, prices.change_price),
-    RecordHandler(QuickKeyOrderRecord, Permission.MANAGE_CATALOG, service.save_quick_key_order),
+    RecordHandler(CategoryRecord, Permission.MANAGE_CATALOG, apply_each(service.save_category)),
+    RecordHandler(ProductRecord, Permission.MANAGE_CATALOG, apply_each(service.save_product)),
+    RecordHandler(PriceChangeRecord, Permission.MANAGE_CATALOG, prices.change_prices),
+    RecordHandler(
+        QuickKeyOrderRecord, Permission.MANAGE_CATALOG, apply_each(service.save_quick_key_order)
+    ),
 ]
 
 

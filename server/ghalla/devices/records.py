@@ -1,12 +1,12 @@
 """The contract between ghalla.sync and the domains that receive records and publish changes."""
 
-from collections.abc import Callable
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Select
+from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
 from ghalla.devices.models import Device, FlagCode, RecordFlag
@@ -60,6 +60,12 @@ class RecordContext:
         if row is not None and row.store_id != self.device.store_id:
             raise ForbiddenError("forbidden", f"{model.__name__} id={row_id} is not in this store")
         return row
+
+    def find_rows(self, model: type[RowT], row_ids: set[UUID]) -> dict[UUID, RowT]:
+        """Like find_row, in one query. While the result is held, find_row needs no query for it."""
+        id_column = model.__table__.c.id
+        rows = self.session.execute(select(id_column, model).where(id_column.in_(row_ids))).all()
+        return {row_id: self.get_row(model, row_id) for row_id, _ in rows}
 
     def get_row(self, model: type[RowT], row_id: UUID) -> RowT:
         row = self.find_row(model, row_id)
@@ -122,11 +128,25 @@ class RecordContext:
         return has_branch and has_permission(assignment.role, permission)
 
 
+RecordRun = Sequence[tuple[RecordContext, RecordT]]
+"""One or more consecutive records of one type, oldest first."""
+
+
+def apply_each(
+    apply_record: Callable[[RecordContext, RecordT], None],
+) -> Callable[[RecordRun[RecordT]], None]:
+    def apply_run(run: RecordRun[RecordT]) -> None:
+        for context, record in run:
+            apply_record(context, record)
+
+    return apply_run
+
+
 @dataclass(frozen=True)
 class RecordHandler(Generic[RecordT]):
     record_class: type[RecordT]
     permission: Permission
-    apply_record: Callable[[RecordContext, RecordT], None]
+    apply_run: Callable[[RecordRun[RecordT]], None]
     get_invoice_number: Callable[[RecordT], str] | None = None
     """Set for a record that carries a signed document. Such a record is already a tax invoice,
     so a failed permission check flags it under this number instead of refusing it."""

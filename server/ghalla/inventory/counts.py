@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from ghalla.devices.records import RecordContext
 from ghalla.errors import ForbiddenError
-from ghalla.inventory.ledger import Ledger, MoveSource
+from ghalla.inventory.ledger import Ledger, MoveSource, load_levels
 from ghalla.inventory.models import StockCount, StockCountLine, StockMove
 from ghalla.inventory.schemas import CountLineData, CountRecord
 from ghalla.money import ZERO
@@ -28,7 +28,9 @@ def post_count(context: RecordContext, record: CountRecord) -> None:
         return
     later_quantities = _sum_later_moves(session, device.branch_id, entries)
     source = MoveSource(device.store, device.branch_id, count.id, record.occurred_at)
-    ledger = Ledger(session, source, {entry.product_id for entry in entries})
+    product_ids = {entry.product_id for entry in entries}
+    levels = load_levels(session, source.store.id, source.branch_id, product_ids)
+    ledger = Ledger(session, source, levels)
     for entry in entries:
         level = ledger.levels[entry.product_id]
         line = StockCountLine(

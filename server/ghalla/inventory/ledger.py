@@ -43,39 +43,47 @@ class NewMove:
     """The total for quantity, with its sign. None values the move at the average cost."""
 
 
-def post_moves(
-    session: Session, source: MoveSource, moves: Sequence[NewMove]
+def post_moves(session: Session, source: MoveSource, moves: Sequence[NewMove]) -> list[StockMove]:
+    product_ids = {move.product_id for move in moves}
+    levels = load_levels(session, source.store.id, source.branch_id, product_ids)
+    return Ledger(session, source, levels).post_moves(moves)
+
+
+def load_levels(
+    session: Session, store_id: UUID, branch_id: UUID, product_ids: set[UUID]
 ) -> dict[UUID, StockLevel]:
-    """Append moves, and return the new levels by product id."""
-    ledger = Ledger(session, source, {move.product_id for move in moves})
-    ledger.post_moves(moves)
-    return ledger.levels
+    """Return the level of each of product_ids, and add those that do not exist yet."""
+    statement = select(StockLevel).where(
+        StockLevel.branch_id == branch_id, StockLevel.product_id.in_(product_ids)
+    )
+    levels = {level.product_id: level for level in session.scalars(statement)}
+    for product_id in product_ids - levels.keys():
+        levels[product_id] = StockLevel(
+            store_id=store_id,
+            branch_id=branch_id,
+            product_id=product_id,
+            quantity=ZERO,
+            average_cost=ZERO,
+            recent_receipts=[],
+        )
+        session.add(levels[product_id])
+    return levels
 
 
 class Ledger:
-    """The levels of product_ids in one branch, loaded once for all the moves of source."""
+    """Posts the moves of source to levels, which come from load_levels."""
 
-    def __init__(self, session: Session, source: MoveSource, product_ids: set[UUID]) -> None:
+    def __init__(
+        self, session: Session, source: MoveSource, levels: dict[UUID, StockLevel]
+    ) -> None:
         self._session = session
         self._source = source
-        statement = select(StockLevel).where(
-            StockLevel.branch_id == source.branch_id, StockLevel.product_id.in_(product_ids)
-        )
-        self.levels = {level.product_id: level for level in session.scalars(statement)}
-        for product_id in product_ids - self.levels.keys():
-            self.levels[product_id] = StockLevel(
-                store_id=source.store.id,
-                branch_id=source.branch_id,
-                product_id=product_id,
-                quantity=ZERO,
-                average_cost=ZERO,
-                recent_receipts=[],
-            )
-            session.add(self.levels[product_id])
+        self.levels = levels
 
     def post_moves(self, moves: Sequence[NewMove]) -> list[StockMove]:
         """Return one row for each of moves, without the adjustments that they cause."""
-        next_counts = self._find_next_counts(list(self.levels), self._source.occurred_at)
+        product_ids = [move.product_id for move in moves]
+        next_counts = self._find_next_counts(product_ids, self._source.occurred_at)
         return [
             self._post_late_move(move, next_counts[move.product_id])
             if move.product_id in next_counts

@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import select
 
 from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordHandler
+from ghalla.devices.records import ChangeQueries, RecordHandler, apply_each
 from ghalla.inventory.counts import post_count
 from ghalla.inventory.models import StockLevel
 from ghalla.inventory.schemas import (
@@ -21,10 +21,10 @@ from ghalla.schemas import Schema
 from ghalla.stores.permissions import Permission
 
 RECORD_HANDLERS: list[RecordHandler[Any]] = [
-    RecordHandler(CountRecord, Permission.MANAGE_STOCK, post_count),
-    RecordHandler(TransferRecord, Permission.MANAGE_STOCK, post_transfer),
-    RecordHandler(WasteRecord, Permission.MANAGE_STOCK, post_waste),
-    RecordHandler(WasteReversalRecord, Permission.MANAGE_STOCK, reverse_waste),
+    RecordHandler(CountRecord, Permission.MANAGE_STOCK, apply_each(post_count)),
+    RecordHandler(TransferRecord, Permission.MANAGE_STOCK, apply_each(post_transfer)),
+    RecordHandler(WasteRecord, Permission.MANAGE_STOCK, apply_each(post_waste)),
+    RecordHandler(WasteReversalRecord, Permission.MANAGE_STOCK, apply_each(reverse_waste)),
 ]
 
 

@@ -4,7 +4,7 @@ from dataclasses import replace
 
 from ghalla.devices.records import RecordContext
 from ghalla.errors import InvalidInputError
-from ghalla.inventory.ledger import Ledger, MoveSource, NewMove, post_moves
+from ghalla.inventory.ledger import MoveSource, NewMove, post_moves
 from ghalla.inventory.models import MoveType, Transfer
 from ghalla.inventory.schemas import TransferRecord
 from ghalla.stores.models import Branch
@@ -27,8 +27,10 @@ def post_transfer(context: RecordContext, record: TransferRecord) -> None:
         )
     )
     source = MoveSource(device.store, device.branch_id, record.id, record.occurred_at)
-    outgoing_moves = Ledger(session, source, {line.product_id for line in lines}).post_moves(
-        [NewMove(line.product_id, MoveType.TRANSFER_OUT, -line.quantity) for line in lines]
+    outgoing_moves = post_moves(
+        session,
+        source,
+        [NewMove(line.product_id, MoveType.TRANSFER_OUT, -line.quantity) for line in lines],
     )
     incoming_moves = [
         # A cost of zero is an unknown cost, which must not dilute the destination's average.

@@ -2,7 +2,7 @@
 
 from ghalla.devices.records import RecordContext
 from ghalla.errors import NotFoundError
-from ghalla.inventory.ledger import Ledger, MoveSource, NewMove, post_moves
+from ghalla.inventory.ledger import MoveSource, NewMove, post_moves
 from ghalla.inventory.models import MoveType, WasteEntry
 from ghalla.inventory.schemas import WasteRecord, WasteReversalRecord
 
@@ -12,8 +12,10 @@ def post_waste(context: RecordContext, record: WasteRecord) -> None:
     if context.find_row(WasteEntry, waste.id):
         return
     source = MoveSource(device.store, device.branch_id, waste.id, record.occurred_at)
-    [move] = Ledger(context.session, source, {waste.product_id}).post_moves(
-        [NewMove(waste.product_id, MoveType.WASTE, -waste.quantity, waste.reason)]
+    [move] = post_moves(
+        context.session,
+        source,
+        [NewMove(waste.product_id, MoveType.WASTE, -waste.quantity, waste.reason)],
     )
     context.session.add(
         WasteEntry(id=waste.id, store_id=device.store_id, move=move, member_id=record.actor_id)

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from ghalla.clock import get_current_time
 from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordHandler
+from ghalla.devices.records import ChangeQueries, RecordHandler, apply_each
 from ghalla.purchasing import drafts, receiving, suppliers
 from ghalla.purchasing.models import Purchase, PurchaseStatus, Supplier
 from ghalla.purchasing.schemas import (
@@ -25,11 +25,15 @@ from ghalla.stores.permissions import Permission
 DEVICE_RETENTION = timedelta(days=90)
 
 RECORD_HANDLERS: list[RecordHandler[Any]] = [
-    RecordHandler(SupplierRecord, Permission.MANAGE_STOCK, suppliers.save_supplier),
-    RecordHandler(PurchaseEditRecord, Permission.MANAGE_STOCK, drafts.edit_draft),
-    RecordHandler(PurchaseDeletionRecord, Permission.MANAGE_STOCK, drafts.delete_draft),
-    RecordHandler(PurchaseReceiptRecord, Permission.MANAGE_STOCK, receiving.receive_purchase),
-    RecordHandler(PurchaseReversalRecord, Permission.MANAGE_STOCK, receiving.reverse_purchase),
+    RecordHandler(SupplierRecord, Permission.MANAGE_STOCK, apply_each(suppliers.save_supplier)),
+    RecordHandler(PurchaseEditRecord, Permission.MANAGE_STOCK, apply_each(drafts.edit_draft)),
+    RecordHandler(PurchaseDeletionRecord, Permission.MANAGE_STOCK, apply_each(drafts.delete_draft)),
+    RecordHandler(
+        PurchaseReceiptRecord, Permission.MANAGE_STOCK, apply_each(receiving.receive_purchase)
+    ),
+    RecordHandler(
+        PurchaseReversalRecord, Permission.MANAGE_STOCK, apply_each(receiving.reverse_purchase)
+    ),
 ]
 
 

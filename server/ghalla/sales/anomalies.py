@@ -2,21 +2,23 @@
 
 from decimal import ROUND_CEILING, Decimal
 
-from sqlalchemy import select
-
-from ghalla.catalog.models import Product, SellMode
-from ghalla.catalog.prices import find_effective_prices
+from ghalla.catalog.branch_catalog import BranchCatalog
+from ghalla.catalog.models import SellMode
 from ghalla.devices.models import FlagCode
 from ghalla.devices.records import RecordContext
 from ghalla.money import HALALA, ZERO, compute_vat, round_money
 from ghalla.sales.models import Sale, SaleType, Shift
+from ghalla.sales.references import SaleReferences
 from ghalla.sales.refunds import find_original_invoice, list_credit_notes, sum_returned_quantities
 from ghalla.stores.permissions import Permission
 
 
-def find_anomalies(context: RecordContext, sale: Sale) -> set[FlagCode]:
-    check_lines = _check_products if sale.type is SaleType.INVOICE else _check_refund
-    codes = _check_shift(context, sale) | check_lines(context, sale)
+def find_anomalies(context: RecordContext, references: SaleReferences, sale: Sale) -> set[FlagCode]:
+    codes = _check_shift(references.shifts_by_id.get(sale.shift_id))
+    if sale.type is SaleType.INVOICE:
+        codes |= _check_products(references.catalog, sale)
+    else:
+        codes |= _check_refund(context, sale)
     if not _has_consistent_totals(sale):
         codes.add(FlagCode.TOTALS_MISMATCH)
     if sale.type is SaleType.INVOICE and _has_unapproved_discount(context, sale):
@@ -71,29 +73,21 @@ def _check_refund(context: RecordContext, credit_note: Sale) -> set[FlagCode]:
     return {FlagCode.EXCESS_REFUND} if is_excessive else set()
 
 
-def _check_shift(context: RecordContext, sale: Sale) -> set[FlagCode]:
-    shift = context.session.get(Shift, sale.shift_id)
-    if shift is None or shift.device_id != sale.device_id:
+def _check_shift(shift: Shift | None) -> set[FlagCode]:
+    if shift is None:
         return {FlagCode.MISSING_REFERENCE}
     return {FlagCode.CLOSED_SHIFT} if shift.closed_at else set()
 
 
-def _check_products(context: RecordContext, sale: Sale) -> set[FlagCode]:
-    statement = select(Product).where(
-        Product.store_id == sale.store_id, Product.id.in_({line.product_id for line in sale.lines})
-    )
-    products = {product.id: product for product in context.session.scalars(statement)}
-    prices = find_effective_prices(
-        context.session, sale.branch_id, products.values(), sale.occurred_at
-    )
+def _check_products(catalog: BranchCatalog, sale: Sale) -> set[FlagCode]:
     codes = set()
     for line in sale.lines:
-        product = products.get(line.product_id)
+        product = catalog.products_by_id.get(line.product_id)
         if product is None:
             codes.add(FlagCode.MISSING_REFERENCE)
             continue
         if product.is_archived:
             codes.add(FlagCode.ARCHIVED_PRODUCT)
-        if prices.get(line.product_id, line.unit_price) != line.unit_price:
+        if catalog.find_effective_price(product, sale.occurred_at) not in (None, line.unit_price):
             codes.add(FlagCode.STALE_PRICE)
     return codes

@@ -14,6 +14,7 @@ from ghalla.money import ZERO
 from ghalla.sales.allocation import allocate_amount
 from ghalla.sales.anomalies import find_anomalies
 from ghalla.sales.models import Sale
+from ghalla.sales.references import load_references
 from ghalla.sales.refunds import find_original_invoice, list_credit_notes
 from ghalla.sales.schemas import CreditNoteRecord
 from ghalla.sales.storage import store_sale
@@ -24,8 +25,9 @@ def ingest_credit_note(context: RecordContext, record: CreditNoteRecord) -> None
     data = record.payload
     if context.find_row(Sale, data.id):
         return
-    credit_note = store_sale(context, data)
-    for code in find_anomalies(context, credit_note):
+    references = load_references(context, [data])
+    credit_note = store_sale(context, references, data)
+    for code in find_anomalies(context, references, credit_note):
         context.add_flag(code, credit_note.invoice_number)
     _return_stock(context, credit_note, data.waste_reason)
     context.add_audit_entry(

@@ -3,6 +3,7 @@
 from ghalla.devices.records import RecordContext
 from ghalla.sales.allocation import allocate_amount
 from ghalla.sales.models import Payment, Sale, SaleLine, SaleType
+from ghalla.sales.references import SaleReferences
 from ghalla.sales.schemas import CreditNoteData, SaleData
 from ghalla.stores.business_day import compute_business_date
 from ghalla.stores.versioning import get_write_version
@@ -11,9 +12,11 @@ from ghalla.zatca.issue_time import is_future_dated
 from ghalla.zatca.verification import VerifiedDocument
 
 
-def store_sale(context: RecordContext, data: SaleData | CreditNoteData) -> Sale:
+def store_sale(
+    context: RecordContext, references: SaleReferences, data: SaleData | CreditNoteData
+) -> Sale:
     """Archive the signed document of data and add its sale, lines and payments."""
-    document = archive_document(context, data.id, data.xml)
+    document = archive_document(context, references.csids_by_certificate, data.id, data.xml)
     device, record = context.device, context.record
     sale = Sale(
         id=data.id,

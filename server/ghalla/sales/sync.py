@@ -2,9 +2,9 @@
 
 from typing import Any
 
-from ghalla.devices.records import RecordHandler
+from ghalla.devices.records import RecordHandler, apply_each
 from ghalla.sales.credit_notes import ingest_credit_note
-from ghalla.sales.ingestion import ingest_sale
+from ghalla.sales.ingestion import ingest_sales
 from ghalla.sales.schemas import (
     CashMovementRecord,
     CreditNoteRecord,
@@ -16,19 +16,19 @@ from ghalla.sales.shifts import add_cash_movement, close_shift, open_shift
 from ghalla.stores.permissions import Permission
 
 RECORD_HANDLERS: list[RecordHandler[Any]] = [
-    RecordHandler(ShiftOpenRecord, Permission.SELL, open_shift),
-    RecordHandler(CashMovementRecord, Permission.SELL, add_cash_movement),
-    RecordHandler(ShiftCloseRecord, Permission.SELL, close_shift),
+    RecordHandler(ShiftOpenRecord, Permission.SELL, apply_each(open_shift)),
+    RecordHandler(CashMovementRecord, Permission.SELL, apply_each(add_cash_movement)),
+    RecordHandler(ShiftCloseRecord, Permission.SELL, apply_each(close_shift)),
     RecordHandler(
         SaleRecord,
         Permission.SELL,
-        ingest_sale,
+        ingest_sales,
         get_invoice_number=lambda record: record.payload.invoice_number,
     ),
     RecordHandler(
         CreditNoteRecord,
         Permission.APPROVE,
-        ingest_credit_note,
+        apply_each(ingest_credit_note),
         get_invoice_number=lambda record: record.payload.invoice_number,
     ),
 ]

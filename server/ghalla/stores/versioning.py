@@ -22,7 +22,7 @@ def lock_store(session: Session, store_id: UUID) -> StoreVersion:
     # Rows loaded before the lock was granted may have been changed by its previous holder.
     session.flush()
     session.expire_all()
-    store_version = session.scalars(
+    store_version: StoreVersion = session.scalars(
         insert(StoreVersion)
         .values(store_id=store_id, version=1)
         .on_conflict_do_update(

@@ -9,17 +9,30 @@ from ghalla.clock import get_current_time
 from ghalla.devices.models import FlagCode
 from ghalla.devices.records import RecordContext
 from ghalla.errors import InvalidInputError
-from ghalla.zatca.credentials import find_latest_csid
 from ghalla.zatca.issue_time import compute_effective_time, is_future_dated
 from ghalla.zatca.models import Csid, CsidType, Document, Submission, ZatcaState
 from ghalla.zatca.reporting_queue import activate_queue
 from ghalla.zatca.verification import VerifiedDocument, verify_document
 
 
-def archive_document(context: RecordContext, sale_id: UUID, xml: str) -> VerifiedDocument:
+def load_production_csids(context: RecordContext) -> dict[str, Csid]:
+    """Return those of the pushing device, by certificate."""
+    statement = select(Csid).filter_by(device_id=context.device.id, type=CsidType.PRODUCTION)
+    csids = context.session.scalars(statement.order_by(Csid.issue_index))
+    return {csid.certificate: csid for csid in csids}
+
+
+def archive_document(
+    context: RecordContext, csids_by_certificate: dict[str, Csid], sale_id: UUID, xml: str
+) -> VerifiedDocument:
     """Verify that the pushing device signed xml, store it, and queue it for reporting."""
     verified = verify_document(xml.encode())
-    csid = _get_production_csid(context, verified.certificate)
+    csid = csids_by_certificate.get(verified.certificate)
+    if csid is None:
+        raise InvalidInputError(
+            "unknown_certificate",
+            f"the certificate was not issued to device_id={context.device.id}",
+        )
     awaited_invoice_number = _find_awaited_invoice_number(context, verified)
     _advance_chain(context, csid, verified)
     activate_queue(csid)
@@ -52,18 +65,6 @@ def archive_document(context: RecordContext, sale_id: UUID, xml: str) -> Verifie
     )
     context.session.add(submission)
     return verified
-
-
-def _get_production_csid(context: RecordContext, certificate: str) -> Csid:
-    csid = find_latest_csid(
-        context.session, context.device.id, type=CsidType.PRODUCTION, certificate=certificate
-    )
-    if csid is None:
-        raise InvalidInputError(
-            "unknown_certificate",
-            f"the certificate was not issued to device_id={context.device.id}",
-        )
-    return csid
 
 
 def _find_awaited_invoice_number(context: RecordContext, note: VerifiedDocument) -> str | None:

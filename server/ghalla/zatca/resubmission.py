@@ -11,7 +11,7 @@ from ghalla.stores.access import Caller
 from ghalla.stores.audit import AuditAction, AuditEntry
 from ghalla.stores.permissions import Permission
 from ghalla.stores.versioning import lock_store
-from ghalla.zatca.archive import archive_document
+from ghalla.zatca.archive import archive_document, load_production_csids
 from ghalla.zatca.models import Submission, ZatcaState
 from ghalla.zatca.schemas import ReplacementRecord
 
@@ -52,7 +52,9 @@ def request_all_resubmissions(caller: Caller) -> int:
 def ingest_replacement(context: RecordContext, record: ReplacementRecord) -> None:
     """Archive a replacement. The sale, its payments and its stock moves do not change."""
     payload = record.payload
-    replacement = archive_document(context, payload.sale_id, payload.xml)
+    replacement = archive_document(
+        context, load_production_csids(context), payload.sale_id, payload.xml
+    )
     invoice_number = replacement.invoice_number
     rejected = context.session.get(Submission, payload.rejected_document_id)
     if rejected is None or rejected.device_id != context.device.id:

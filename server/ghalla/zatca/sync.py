@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import select
 
 from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordContext, RecordHandler
+from ghalla.devices.records import ChangeQueries, RecordContext, RecordHandler, apply_each
 from ghalla.schemas import Schema
 from ghalla.stores.audit import AuditAction
 from ghalla.stores.permissions import Permission
@@ -29,10 +29,10 @@ RECORD_HANDLERS: list[RecordHandler[Any]] = [
     RecordHandler(
         ReplacementRecord,
         Permission.SELL,
-        ingest_replacement,
+        apply_each(ingest_replacement),
         get_invoice_number=lambda record: record.payload.invoice_number,
     ),
-    RecordHandler(ClockWarningRecord, Permission.SELL, log_clock_warning),
+    RecordHandler(ClockWarningRecord, Permission.SELL, apply_each(log_clock_warning)),
 ]
 
 

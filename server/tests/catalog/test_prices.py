@@ -5,8 +5,8 @@ from uuid import UUID, uuid4
 
 import pytest
 
+from ghalla.catalog.branch_catalog import BranchCatalog
 from ghalla.catalog.models import PriceChange, Product
-from ghalla.catalog.prices import find_effective_prices
 from ghalla.clock import get_current_time
 from tests.support.device import build_product
 
@@ -24,12 +24,10 @@ def build_price_record(device, product, new_price, occurred_at=None, **fields):
 
 
 def find_price(shop, product, branch_id=None, instant=None):
-    products = shop.list_rows(Product)
+    [row] = shop.list_rows(Product, id=UUID(product["id"]))
     with shop.server.session_factory() as session:
-        prices = find_effective_prices(
-            session, branch_id or shop.branch_id, products, instant or get_current_time()
-        )
-    return prices.get(UUID(product["id"]))
+        catalog = BranchCatalog(session, shop.store_id, branch_id or shop.branch_id, {row.id})
+    return catalog.find_effective_price(row, instant or get_current_time())
 
 
 @pytest.fixture

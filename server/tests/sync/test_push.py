@@ -77,3 +77,22 @@ def test_failed_record_succeeds_on_retry_once_its_actor_has_signed_in(shop, devi
 def test_push_from_another_epoch_is_refused(device):
     response = device.client.post("/sync/push", {"epoch": str(uuid4()), "records": []})
     assert response.json()["code"] == "epoch_changed"
+
+
+@pytest.mark.parametrize(
+    "xml", ["<Invoice/>", '<!DOCTYPE Invoice [<!ENTITY a "b">]><Invoice>&a;</Invoice>', "\x00"]
+)
+def test_invalid_sale_does_not_affect_the_sales_around_it(shop, device, xml):
+    line = build_sale_line(device.add_product(), "1.000")
+    records = [device.build_sale_record([line]) for _ in range(3)]
+    records[1]["payload"]["xml"] = xml
+    assert [result["status"] for result in device.push_records(*records)] == [200, 422, 200]
+    assert [level.quantity for level in shop.list_rows(StockLevel)] == [-2]
+
+
+@pytest.mark.parametrize("has_same_record_id", [True, False])
+def test_sale_repeated_within_a_batch_is_stored_once(shop, device, has_same_record_id):
+    record = device.build_sale_record([build_sale_line(device.add_product(), "1.000")])
+    repeat = record if has_same_record_id else device.build_record("sale", record["payload"])
+    device.apply_records(record, repeat)
+    assert [level.quantity for level in shop.list_rows(StockLevel)] == [-1]

@@ -22,12 +22,13 @@ def inject_fault(monkeypatch):
     def replace_handler(raise_fault):
         handler = HANDLERS_BY_TYPE["shift_open"]
 
-        def apply_record(context, record):
-            handler.apply_record(context, record)
+        def apply_run(run):
+            handler.apply_run(run)
+            context, _record = run[0]
             context.session.flush()
             raise_fault(context.session)
 
-        faulty_handler = replace(handler, apply_record=apply_record)
+        faulty_handler = replace(handler, apply_run=apply_run)
         monkeypatch.setitem(HANDLERS_BY_TYPE, "shift_open", faulty_handler)
 
     return replace_handler

@@ -1,0 +1,36 @@
+from datetime import datetime
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from ghalla.catalog.models import BranchPrice, PriceScope, Product
+
+
+class BranchCatalog:
+    """The products of product_ids, with the price overrides of one branch."""
+
+    def __init__(
+        self, session: Session, store_id: UUID, branch_id: UUID, product_ids: set[UUID]
+    ) -> None:
+        products = select(Product).where(Product.store_id == store_id, Product.id.in_(product_ids))
+        overrides = select(BranchPrice).where(
+            BranchPrice.branch_id == branch_id, BranchPrice.product_id.in_(product_ids)
+        )
+        self.products_by_id = {row.id: row for row in session.scalars(products)}
+        self._overrides = {(row.product_id, row.scope): row for row in session.scalars(overrides)}
+
+    def find_effective_price(self, product: Product, instant: datetime) -> Decimal | None:
+        """Return None if the price was edited after instant, since only current rows are read."""
+        price = product.price if product.price_updated_at <= instant else None
+        for scope in PriceScope:
+            override = self._overrides.get((product.id, scope))
+            if override is None:
+                continue
+            is_expired = override.expires_at is not None and override.expires_at <= instant
+            if override.updated_at > instant:
+                price = None
+            elif override.price is not None and not is_expired:
+                price = override.price
+        return price
