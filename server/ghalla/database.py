@@ -9,7 +9,24 @@ from uuid import UUID, uuid4
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from sqlalchemy import DateTime, Engine, Enum, MetaData, Numeric, Text, create_engine, make_url
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    DateTime,
+    Engine,
+    Enum,
+    MetaData,
+    Numeric,
+    Text,
+    cast,
+    column,
+    create_engine,
+    func,
+    insert,
+    literal,
+    make_url,
+    select,
+)
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
 CONNECT_TIMEOUT_SECONDS = 5
@@ -63,6 +80,21 @@ def create_database_engine(database_url: str) -> Engine:
 
 def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def insert_rows(session: Session, model: type[Base], rows: list[dict[str, object]]) -> None:
+    """Insert rows, which have the same keys, several times faster than ORM objects would be."""
+    if not rows:
+        return
+    table = model.metadata.tables[model.__tablename__]
+    # One JSON parameter, because converting each value in Python takes longer than the INSERT.
+    json_rows = cast(literal(to_json(rows).decode()), JSON)
+    columns = [column(name, table.c[name].type) for name in rows[0]]
+    records = (
+        func.json_to_recordset(json_rows).table_valued(*columns).render_derived(with_types=True)
+    )
+    session.flush()
+    session.execute(insert(table).from_select(list(rows[0]), select(records)))
 
 
 async def run_in_session(request: Request, work: Callable[[Session], ResultT]) -> ResultT:

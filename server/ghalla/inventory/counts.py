@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from ghalla.devices.records import RecordContext
 from ghalla.errors import ForbiddenError
-from ghalla.inventory.ledger import Ledger, MoveSource, load_levels
+from ghalla.inventory.ledger import MoveSource, open_ledger
 from ghalla.inventory.models import StockCount, StockCountLine, StockMove
 from ghalla.inventory.schemas import CountLineData, CountRecord
 from ghalla.money import ZERO
@@ -29,22 +29,21 @@ def post_count(context: RecordContext, record: CountRecord) -> None:
     later_quantities = _sum_later_moves(session, device.branch_id, entries)
     source = MoveSource(device.store, device.branch_id, count.id, record.occurred_at)
     product_ids = {entry.product_id for entry in entries}
-    levels = load_levels(session, source.store.id, source.branch_id, product_ids)
-    ledger = Ledger(session, source, levels)
-    for entry in entries:
-        level = ledger.levels[entry.product_id]
-        line = StockCountLine(
-            **entry.model_dump(),
-            store_id=device.store_id,
-            branch_id=device.branch_id,
-            count_id=count.id,
-            unit_cost=level.average_cost,
-            variance=ZERO,
-            variance_cost=ZERO,
-        )
-        expected_quantity = level.quantity - later_quantities[entry.product_id]
-        ledger.post_variance(line, entry.counted_quantity - expected_quantity)
-        count.lines.append(line)
+    with open_ledger(session, device.store_id, device.branch_id, product_ids) as ledger:
+        for entry in entries:
+            level = ledger.levels[entry.product_id]
+            line = StockCountLine(
+                **entry.model_dump(),
+                store_id=device.store_id,
+                branch_id=device.branch_id,
+                count_id=count.id,
+                unit_cost=level.average_cost,
+                variance=ZERO,
+                variance_cost=ZERO,
+            )
+            expected_quantity = level.quantity - later_quantities[entry.product_id]
+            ledger.post_variance(source, line, entry.counted_quantity - expected_quantity)
+            count.lines.append(line)
 
 
 def _find_or_add_count(context: RecordContext, record: CountRecord) -> StockCount:

@@ -1,6 +1,7 @@
 """The only code that writes stock moves and levels, so a level equals the sum of its moves."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
 from dataclasses import dataclass, replace
 from datetime import datetime
 from decimal import Decimal
@@ -11,6 +12,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
+from ghalla.database import insert_rows
 from ghalla.inventory.costing import Balance, Move, StockReceipt, apply_move
 from ghalla.inventory.models import MoveType, StockCountLine, StockLevel, StockMove, WasteReason
 from ghalla.money import ZERO, round_money
@@ -43,13 +45,24 @@ class NewMove:
     """The total for quantity, with its sign. None values the move at the average cost."""
 
 
-def post_moves(session: Session, source: MoveSource, moves: Sequence[NewMove]) -> list[StockMove]:
+def post_moves(session: Session, source: MoveSource, moves: Sequence[NewMove]) -> list[Decimal]:
+    """Return the cost of each of moves."""
     product_ids = {move.product_id for move in moves}
-    levels = load_levels(session, source.store.id, source.branch_id, product_ids)
-    return Ledger(session, source, levels).post_moves(moves)
+    with open_ledger(session, source.store.id, source.branch_id, product_ids) as ledger:
+        return ledger.post_moves(source, moves)
 
 
-def load_levels(
+@contextmanager
+def open_ledger(
+    session: Session, store_id: UUID, branch_id: UUID, product_ids: set[UUID]
+) -> Iterator["Ledger"]:
+    """Load the levels of product_ids in one query, and insert every move in one at the end."""
+    ledger = Ledger(session, _load_levels(session, store_id, branch_id, product_ids))
+    yield ledger
+    insert_rows(session, StockMove, ledger.move_rows)
+
+
+def _load_levels(
     session: Session, store_id: UUID, branch_id: UUID, product_ids: set[UUID]
 ) -> dict[UUID, StockLevel]:
     """Return the level of each of product_ids, and add those that do not exist yet."""
@@ -71,41 +84,43 @@ def load_levels(
 
 
 class Ledger:
-    """Posts the moves of source to levels, which come from load_levels."""
-
-    def __init__(
-        self, session: Session, source: MoveSource, levels: dict[UUID, StockLevel]
-    ) -> None:
+    def __init__(self, session: Session, levels: dict[UUID, StockLevel]) -> None:
         self._session = session
-        self._source = source
         self.levels = levels
+        self.move_rows: list[dict[str, object]] = []
 
-    def post_moves(self, moves: Sequence[NewMove]) -> list[StockMove]:
-        """Return one row for each of moves, without the adjustments that they cause."""
+    def post_moves(self, source: MoveSource, moves: Sequence[NewMove]) -> list[Decimal]:
+        """Return the cost of each of moves, without the adjustments that they cause."""
         product_ids = [move.product_id for move in moves]
-        next_counts = self._find_next_counts(product_ids, self._source.occurred_at)
+        next_counts = self._find_next_counts(source.branch_id, product_ids, source.occurred_at)
         return [
-            self._post_late_move(move, next_counts[move.product_id])
+            self._post_late_move(source, move, next_counts[move.product_id])
             if move.product_id in next_counts
-            else self._post_move(move, self.levels[move.product_id].average_cost)
+            else self._post_move(source, move, self.levels[move.product_id].average_cost)
             for move in moves
         ]
 
-    def post_variance(self, line: StockCountLine, variance: Decimal) -> None:
+    def post_variance(self, source: MoveSource, line: StockCountLine, variance: Decimal) -> None:
         """Post a new count line. A later count of the product keeps its counted quantity."""
         # Counts at the same instant are ordered by id, so that arrival order has no effect.
         is_after_line = (StockCountLine.counted_at > line.counted_at) | (
             StockCountLine.count_id > line.count_id
         )
-        next_counts = self._find_next_counts([line.product_id], line.counted_at, is_after_line)
-        self._add_variance(line, variance)
+        next_counts = self._find_next_counts(
+            source.branch_id, [line.product_id], line.counted_at, is_after_line
+        )
+        self._add_variance(source, line, variance)
         if not next_counts:
             self.levels[line.product_id].counted_at = line.counted_at
         elif variance:
-            self._add_variance(next_counts[line.product_id], -variance)
+            self._add_variance(source, next_counts[line.product_id], -variance)
 
     def _find_next_counts(
-        self, product_ids: list[UUID], instant: datetime, *conditions: ColumnElement[bool]
+        self,
+        branch_id: UUID,
+        product_ids: list[UUID],
+        instant: datetime,
+        *conditions: ColumnElement[bool],
     ) -> dict[UUID, StockCountLine]:
         """Return each product's first count at or after instant."""
         counted_ids = [
@@ -119,7 +134,7 @@ class Ledger:
             select(StockCountLine)
             .ext(distinct_on(StockCountLine.product_id))
             .where(
-                StockCountLine.branch_id == self._source.branch_id,
+                StockCountLine.branch_id == branch_id,
                 StockCountLine.product_id.in_(counted_ids),
                 StockCountLine.counted_at >= instant,
                 *conditions,
@@ -128,36 +143,40 @@ class Ledger:
         )
         return {line.product_id: line for line in lines}
 
-    def _add_variance(self, line: StockCountLine, quantity: Decimal) -> None:
+    def _add_variance(self, source: MoveSource, line: StockCountLine, quantity: Decimal) -> None:
         # The total is rounded, not each part, so that a variance of zero costs exactly zero.
         line.variance += quantity
         cost = round_money(line.variance * line.unit_cost) - line.variance_cost
         line.variance_cost += cost
-        source = replace(self._source, reference_id=line.count_id, occurred_at=line.counted_at)
+        source = replace(source, reference_id=line.count_id, occurred_at=line.counted_at)
         self._append_move(source, NewMove(line.product_id, MoveType.COUNT_ADJUST, quantity), cost)
 
-    def _post_late_move(self, move: NewMove, next_count: StockCountLine) -> StockMove:
+    def _post_late_move(
+        self, source: MoveSource, move: NewMove, next_count: StockCountLine
+    ) -> Decimal:
         """The counted quantity already reflects move, which was booked as variance."""
         if move.cost is None:
-            self._add_variance(next_count, -move.quantity)
-            return self._post_move(move, next_count.unit_cost)
+            self._add_variance(source, next_count, -move.quantity)
+            return self._post_move(source, move, next_count.unit_cost)
         # The count follows the receipt, so its variance is withdrawn while the average is
         # computed, and the remainder is posted at the new average.
         level = self.levels[move.product_id]
         previous_average_cost = level.average_cost
         remaining_variance = next_count.variance - move.quantity
-        self._add_variance(next_count, -next_count.variance)
-        row = self._post_move(move, next_count.unit_cost)
+        self._add_variance(source, next_count, -next_count.variance)
+        cost = self._post_move(source, move, next_count.unit_cost)
         if level.average_cost != previous_average_cost:
             next_count.unit_cost = level.average_cost
         if remaining_variance:
-            self._add_variance(next_count, remaining_variance)
-        return row
+            self._add_variance(source, next_count, remaining_variance)
+        return cost
 
-    def _post_move(self, move: NewMove, default_unit_cost: Decimal) -> StockMove:
-        source, level = self._source, self.levels[move.product_id]
+    def _post_move(self, source: MoveSource, move: NewMove, default_unit_cost: Decimal) -> Decimal:
+        level = self.levels[move.product_id]
         if move.cost is None:
-            return self._append_move(source, move, round_money(move.quantity * default_unit_cost))
+            cost = round_money(move.quantity * default_unit_cost)
+            self._append_move(source, move, cost)
+            return cost
         receipts = RECEIPTS_ADAPTER.validate_python(level.recent_receipts)
         valuation = apply_move(
             Balance(level.quantity, level.average_cost, receipts),
@@ -167,28 +186,28 @@ class Ledger:
         level.recent_receipts = RECEIPTS_ADAPTER.dump_python(
             valuation.balance.recent_receipts, mode="json"
         )
-        row = self._append_move(source, move, valuation.cost)
+        self._append_move(source, move, valuation.cost)
         if valuation.cost_adjustment:
             adjustment = NewMove(move.product_id, MoveType.COST_ADJUST, ZERO)
             self._append_move(source, adjustment, valuation.cost_adjustment)
-        return row
+        return valuation.cost
 
-    def _append_move(self, source: MoveSource, move: NewMove, cost: Decimal) -> StockMove:
+    def _append_move(self, source: MoveSource, move: NewMove, cost: Decimal) -> None:
         level = self.levels[move.product_id]
         level.quantity += move.quantity
         level.moved_at = max(level.moved_at or source.occurred_at, source.occurred_at)
-        row = StockMove(
-            store_id=source.store.id,
-            branch_id=source.branch_id,
-            product_id=move.product_id,
-            type=move.type,
-            quantity=move.quantity,
-            cost=cost,
-            reason=move.reason,
-            reference_id=source.reference_id,
-            occurred_at=source.occurred_at,
-            business_date=compute_business_date(source.store, source.occurred_at),
-            posted_version=get_write_version(self._session),
+        self.move_rows.append(
+            {
+                "store_id": source.store.id,
+                "branch_id": source.branch_id,
+                "product_id": move.product_id,
+                "type": move.type,
+                "quantity": move.quantity,
+                "cost": cost,
+                "reason": move.reason,
+                "reference_id": source.reference_id,
+                "occurred_at": source.occurred_at,
+                "business_date": compute_business_date(source.store, source.occurred_at),
+                "posted_version": get_write_version(self._session),
+            }
         )
-        self._session.add(row)
-        return row

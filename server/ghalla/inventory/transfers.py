@@ -27,14 +27,14 @@ def post_transfer(context: RecordContext, record: TransferRecord) -> None:
         )
     )
     source = MoveSource(device.store, device.branch_id, record.id, record.occurred_at)
-    outgoing_moves = post_moves(
+    outgoing_costs = post_moves(
         session,
         source,
         [NewMove(line.product_id, MoveType.TRANSFER_OUT, -line.quantity) for line in lines],
     )
     incoming_moves = [
         # A cost of zero is an unknown cost, which must not dilute the destination's average.
-        NewMove(move.product_id, MoveType.TRANSFER_IN, -move.quantity, cost=-move.cost or None)
-        for move in outgoing_moves
+        NewMove(line.product_id, MoveType.TRANSFER_IN, line.quantity, cost=-cost or None)
+        for line, cost in zip(lines, outgoing_costs, strict=True)
     ]
     post_moves(session, replace(source, branch_id=destination.id), incoming_moves)

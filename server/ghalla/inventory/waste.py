@@ -1,9 +1,11 @@
 """Waste records from devices, and their reversals."""
 
+from sqlalchemy import select
+
 from ghalla.devices.records import RecordContext
 from ghalla.errors import NotFoundError
 from ghalla.inventory.ledger import MoveSource, NewMove, post_moves
-from ghalla.inventory.models import MoveType, WasteEntry
+from ghalla.inventory.models import MoveType, StockMove, WasteEntry
 from ghalla.inventory.schemas import WasteRecord, WasteReversalRecord
 
 
@@ -12,11 +14,19 @@ def post_waste(context: RecordContext, record: WasteRecord) -> None:
     if context.find_row(WasteEntry, waste.id):
         return
     source = MoveSource(device.store, device.branch_id, waste.id, record.occurred_at)
-    [move] = post_moves(
+    post_moves(
         context.session,
         source,
         [NewMove(waste.product_id, MoveType.WASTE, -waste.quantity, waste.reason)],
     )
+    move = context.session.scalars(
+        select(StockMove)
+        .filter_by(reference_id=waste.id, type=MoveType.WASTE)
+        # These conditions are implied, and select the index.
+        .filter_by(
+            branch_id=device.branch_id, product_id=waste.product_id, occurred_at=record.occurred_at
+        )
+    ).one()
     context.session.add(
         WasteEntry(id=waste.id, store_id=device.store_id, move=move, member_id=record.actor_id)
     )

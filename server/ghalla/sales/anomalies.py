@@ -1,5 +1,6 @@
 """Checks that flag a signed sale for review. None refuses it: the customer holds the receipt."""
 
+from collections.abc import Sequence
 from decimal import ROUND_CEILING, Decimal
 
 from ghalla.catalog.branch_catalog import BranchCatalog
@@ -10,28 +11,33 @@ from ghalla.money import HALALA, ZERO, compute_vat, round_money
 from ghalla.sales.models import Sale, SaleType, Shift
 from ghalla.sales.references import SaleReferences
 from ghalla.sales.refunds import find_original_invoice, list_credit_notes, sum_returned_quantities
+from ghalla.sales.schemas import SaleLineData
 from ghalla.stores.permissions import Permission
 
 
-def find_anomalies(context: RecordContext, references: SaleReferences, sale: Sale) -> set[FlagCode]:
+def find_anomalies(
+    context: RecordContext, references: SaleReferences, sale: Sale, lines: Sequence[SaleLineData]
+) -> set[FlagCode]:
     codes = _check_shift(references.shifts_by_id.get(sale.shift_id))
     if sale.type is SaleType.INVOICE:
-        codes |= _check_products(references.catalog, sale)
+        codes |= _check_products(references.catalog, sale, lines)
     else:
         codes |= _check_refund(context, sale)
-    if not _has_consistent_totals(sale):
+    if not _has_consistent_totals(sale, lines):
         codes.add(FlagCode.TOTALS_MISMATCH)
-    if sale.type is SaleType.INVOICE and _has_unapproved_discount(context, sale):
+    if sale.type is SaleType.INVOICE and _has_unapproved_discount(context, sale, lines):
         codes.add(FlagCode.PERMISSION_DENIED)
     return codes
 
 
-def _has_unapproved_discount(context: RecordContext, sale: Sale) -> bool:
+def _has_unapproved_discount(
+    context: RecordContext, sale: Sale, lines: Sequence[SaleLineData]
+) -> bool:
     # An actor who may not sell at all has been flagged already.
     if context.is_permitted(Permission.APPROVE) or not context.is_permitted(Permission.SELL):
         return False
     rate = Decimal(context.device.store.cashier_discount_limit_percent) / 100
-    gross_amounts = [line.total + line.discount for line in sale.lines]
+    gross_amounts = [line.total + line.discount for line in lines]
     limit = max(
         round_money(sum(gross_amounts) * rate),
         sum((round_money(amount * rate) for amount in gross_amounts), ZERO),
@@ -39,22 +45,21 @@ def _has_unapproved_discount(context: RecordContext, sale: Sale) -> bool:
     # Selling by amount books up to the price of one gram as a line discount.
     rounding_allowance = sum(
         (line.unit_price / 1000).quantize(HALALA, ROUND_CEILING)
-        for line in sale.lines
+        for line in lines
         if line.sell_mode is SellMode.WEIGHT
     )
-    discount = sale.discount + sum(line.discount for line in sale.lines)
+    discount = sale.discount + sum(line.discount for line in lines)
     return discount > limit + rounding_allowance
 
 
-def _has_consistent_totals(sale: Sale) -> bool:
+def _has_consistent_totals(sale: Sale, lines: Sequence[SaleLineData]) -> bool:
     # The lines of a credit note are prorated, so they can differ from quantity x price.
     has_consistent_lines = sale.type is SaleType.CREDIT_NOTE or all(
-        line.total == round_money(line.quantity * line.unit_price) - line.discount
-        for line in sale.lines
+        line.total == round_money(line.quantity * line.unit_price) - line.discount for line in lines
     )
     return (
         has_consistent_lines
-        and sale.total == sum(line.total for line in sale.lines) - sale.discount
+        and sale.total == sum(line.total for line in lines) - sale.discount
         and sale.total == sum(payment.amount for payment in sale.payments)
         and sale.vat == compute_vat(sale.total)
     )
@@ -79,9 +84,11 @@ def _check_shift(shift: Shift | None) -> set[FlagCode]:
     return {FlagCode.CLOSED_SHIFT} if shift.closed_at else set()
 
 
-def _check_products(catalog: BranchCatalog, sale: Sale) -> set[FlagCode]:
+def _check_products(
+    catalog: BranchCatalog, sale: Sale, lines: Sequence[SaleLineData]
+) -> set[FlagCode]:
     codes = set()
-    for line in sale.lines:
+    for line in lines:
         product = catalog.products_by_id.get(line.product_id)
         if product is None:
             codes.add(FlagCode.MISSING_REFERENCE)

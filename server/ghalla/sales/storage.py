@@ -1,5 +1,10 @@
 """The rows of a signed invoice or credit note."""
 
+from collections.abc import Iterable
+
+from sqlalchemy.orm import Session
+
+from ghalla.database import insert_rows
 from ghalla.devices.records import RecordContext
 from ghalla.sales.allocation import allocate_amount
 from ghalla.sales.models import Payment, Sale, SaleLine, SaleType
@@ -9,13 +14,12 @@ from ghalla.stores.business_day import compute_business_date
 from ghalla.stores.versioning import get_write_version
 from ghalla.zatca.archive import archive_document
 from ghalla.zatca.issue_time import is_future_dated
-from ghalla.zatca.verification import VerifiedDocument
 
 
 def store_sale(
     context: RecordContext, references: SaleReferences, data: SaleData | CreditNoteData
 ) -> Sale:
-    """Archive the signed document of data and add its sale, lines and payments."""
+    """Archive the signed document of data and add its sale and payments, but not its lines."""
     document = archive_document(context, references.csids_by_certificate, data.id, data.xml)
     device, record = context.device, context.record
     sale = Sale(
@@ -37,7 +41,6 @@ def store_sale(
         vat=document.vat,
         total=document.total,
         posted_version=get_write_version(context.session),
-        lines=_build_lines(data, document),
         payments=[
             Payment(payment_index=index, **payment.model_dump())
             for index, payment in enumerate(data.payments)
@@ -48,16 +51,23 @@ def store_sale(
     return sale
 
 
-def _build_lines(data: SaleData | CreditNoteData, document: VerifiedDocument) -> list[SaleLine]:
+def insert_lines(session: Session, sales: Iterable[tuple[Sale, SaleData | CreditNoteData]]) -> None:
+    insert_rows(
+        session, SaleLine, [row for sale, data in sales for row in _build_line_rows(sale, data)]
+    )
+
+
+def _build_line_rows(sale: Sale, data: SaleData | CreditNoteData) -> list[dict[str, object]]:
     """Allocate the signed amounts, so that the lines add up even if data disagrees with them."""
-    paid_amounts = allocate_amount(document.total, [line.total for line in data.lines])
-    net_amounts = allocate_amount(document.total - document.vat, paid_amounts)
+    paid_amounts = allocate_amount(sale.total, [line.total for line in data.lines])
+    net_amounts = allocate_amount(sale.subtotal, paid_amounts)
     return [
-        SaleLine(
-            line_index=index,
-            cart_discount_share=line.total - paid_amounts[index],
-            net_amount=net_amounts[index],
+        {
+            "sale_id": sale.id,
+            "line_index": index,
+            "cart_discount_share": line.total - paid_amounts[index],
+            "net_amount": net_amounts[index],
             **line.model_dump(),
-        )
+        }
         for index, line in enumerate(data.lines)
     ]
