@@ -47,7 +47,7 @@ export function TabNavigator(): ReactNode {
         <Tabs.Screen
           name="Products"
           component={ProductsScreen}
-          options={buildTabOptions(t('common.tabs.products'), 'tag-outline')}
+          options={{ ...buildTabOptions(t('common.tabs.products'), 'tag-outline'), freezeOnBlur: true }}
         />
       )}
       {isManager && (

@@ -5,6 +5,8 @@ import type { SqliteConnection, SqliteResult, SqliteValue } from '@/shared/datab
 
 const STORAGE_KEY = 'ghalla.db';
 
+type RowReader = (statement: Statement) => unknown;
+
 export type BrowserSqlite = SqliteConnection & { saveToStorage: () => Promise<void> };
 
 /** SQLite compiled to WebAssembly, saved to IndexedDB after each write. */
@@ -35,26 +37,33 @@ export async function openBrowserSqlite(): Promise<BrowserSqlite> {
     // The app asks only after a failure inside a transaction, and an in-memory database never ends one by itself.
     isInTransactionSync: () => true,
     prepareSync(sql) {
-      const statement = database.prepare(sql);
-      if (!sql.startsWith('select')) scheduleSave();
+      const createExecutor = (readRow: RowReader) => (parameters: SqliteValue[]) => {
+        if (!sql.startsWith('select')) scheduleSave();
+        return executeStatement(database, sql, parameters, readRow);
+      };
       return {
-        executeSync: parameters => executeStatement(database, statement, parameters, () => statement.getAsObject()),
-        executeForRawResultSync: parameters => executeStatement(database, statement, parameters, () => statement.get()),
-        finalizeSync: () => statement.free(),
+        executeSync: createExecutor(statement => statement.getAsObject()),
+        executeForRawResultSync: createExecutor(statement => statement.get()),
+        finalizeSync: () => undefined,
       };
     },
   };
 }
 
+/** export() frees every statement, so each execution prepares its own. */
 function executeStatement(
   database: Database,
-  statement: Statement,
+  sql: string,
   parameters: SqliteValue[],
-  readRow: () => unknown
+  readRow: RowReader
 ): SqliteResult {
   const rows: unknown[] = [];
-  statement.bind(parameters);
-  while (statement.step()) rows.push(readRow());
+  const statement = database.prepare(sql, parameters);
+  try {
+    while (statement.step()) rows.push(readRow(statement));
+  } finally {
+    statement.free();
+  }
   const lastInsertRowId = Number(database.exec('select last_insert_rowid()')[0]?.values[0]?.[0]);
   return { changes: database.getRowsModified(), lastInsertRowId, getAllSync: () => rows };
 }

@@ -20,7 +20,20 @@ export class TableChanges {
 
   recordStatement(sql: string): void {
     const tableName = WRITE_STATEMENT_PATTERN.exec(sql)?.[1];
-    if (!tableName) return;
+    if (tableName) this.recordWrite(tableName);
+  }
+
+  /** Returns a function to call after a rollback, which changes each table written since this call once more. */
+  trackTransaction(): () => void {
+    const initialCounts = new Map(this.writeCounts);
+    return () => {
+      for (const [tableName, writeCount] of this.writeCounts) {
+        if (writeCount !== initialCounts.get(tableName)) this.recordWrite(tableName);
+      }
+    };
+  }
+
+  private recordWrite(tableName: string): void {
     this.writeCounts.set(tableName, (this.writeCounts.get(tableName) ?? 0) + 1);
     this.scheduleNotification();
   }

@@ -24,9 +24,10 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
 
 /** Commits every write of `work`, or none if it throws. Calls can nest. An asynchronous `work` is a type error. */
 export function runTransaction<Result>(
-  { connection }: Database,
+  { connection, changes }: Database,
   work: () => Result & (Result extends PromiseLike<unknown> ? never : unknown)
 ): Result {
+  const recordRollback = changes.trackTransaction();
   connection.execSync('SAVEPOINT work');
   try {
     const result = work();
@@ -35,35 +36,41 @@ export function runTransaction<Result>(
   } catch (error) {
     // After some errors, such as a full disk, SQLite has already rolled back.
     if (connection.isInTransactionSync()) connection.execSync('ROLLBACK TO work; RELEASE work');
+    recordRollback();
     throw error;
   }
 }
 
-/** Drizzle never finalizes a statement, so this client prepares and finalizes one for each execution. */
 function createDrizzleClient(connection: SqliteConnection, changes: TableChanges): SQLiteDatabase {
-  function executeStatement(sql: string, execute: (statement: SqliteStatement) => SqliteResult) {
-    const statement = connection.prepareSync(sql);
-    try {
-      const result = execute(statement);
-      const rows = result.getAllSync();
-      if (result.changes > 0 || rows.length > 0) changes.recordStatement(sql);
-      return {
-        changes: result.changes,
-        lastInsertRowId: result.lastInsertRowId,
-        getAllSync: () => rows,
-        getFirstSync: () => rows[0],
-      };
-    } finally {
-      statement.finalizeSync();
+  /** Drizzle never finalizes a statement. Only that of a prepared query runs a second time, and is then kept. */
+  function prepareSync(sql: string) {
+    let executionCount = 0;
+    let keptStatement: SqliteStatement | undefined;
+
+    function executeStatement(execute: (statement: SqliteStatement) => SqliteResult) {
+      const statement = keptStatement ?? connection.prepareSync(sql);
+      if (++executionCount > 1) keptStatement = statement;
+      try {
+        const result = execute(statement);
+        const rows = result.getAllSync();
+        if (result.changes > 0 || rows.length > 0) changes.recordStatement(sql);
+        return {
+          changes: result.changes,
+          lastInsertRowId: result.lastInsertRowId,
+          getAllSync: () => rows,
+          getFirstSync: () => rows[0],
+        };
+      } finally {
+        if (!keptStatement) statement.finalizeSync();
+      }
     }
+
+    return {
+      executeSync: (values: SqliteValue[]) => executeStatement(statement => statement.executeSync(values)),
+      executeForRawResultSync: (values: SqliteValue[]) =>
+        executeStatement(statement => statement.executeForRawResultSync(values)),
+    };
   }
 
-  const client = {
-    prepareSync: (sql: string) => ({
-      executeSync: (values: SqliteValue[]) => executeStatement(sql, statement => statement.executeSync(values)),
-      executeForRawResultSync: (values: SqliteValue[]) =>
-        executeStatement(sql, statement => statement.executeForRawResultSync(values)),
-    }),
-  };
-  return client as unknown as SQLiteDatabase;
+  return { prepareSync } as unknown as SQLiteDatabase;
 }

@@ -4,6 +4,7 @@ import { and, count, eq, inArray, lt } from 'drizzle-orm';
 import type { DeviceRecord, RecordPayload, RecordType, Schemas } from '../api/types';
 import type { ServiceContext } from '../context/ServiceContext';
 import { encodeInstant, type Instant } from '../utils/dates';
+import { prepareInsert } from './prepareInsert';
 import type { Database } from './database';
 import { outbox } from './schema/sync';
 import { estimateServerTime } from './syncState';
@@ -21,6 +22,8 @@ export interface AppendedRecord {
   occurredAt: Instant;
 }
 
+const insertRecord = prepareInsert(outbox);
+
 export function appendRecord<Type extends RecordType>(
   context: ServiceContext,
   { actorId, approvedBy }: Actor,
@@ -29,9 +32,9 @@ export function appendRecord<Type extends RecordType>(
 ): AppendedRecord {
   const occurredAt = estimateServerTime(context);
   const id = context.platform.crypto.generateId();
-  const result = context.database.insert(outbox).values({ id, type, actorId, approvedBy, occurredAt, payload }).run();
+  const sequenceNumber = insertRecord(context.database, { id, type, actorId, approvedBy, occurredAt, payload });
   context.events.emit('syncRequested');
-  return { sequenceNumber: result.lastInsertRowId, occurredAt };
+  return { sequenceNumber, occurredAt };
 }
 
 export function listPendingRecords(database: Database, limit: number): DeviceRecord[] {

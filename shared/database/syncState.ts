@@ -2,14 +2,17 @@ import { desc } from 'drizzle-orm';
 
 import type { ServiceContext } from '../context/ServiceContext';
 import type { Instant } from '../utils/dates';
+import { prepareQuery } from './prepareQuery';
 import type { Database } from './database';
 import { outbox, syncState } from './schema/sync';
 import { upsertRow } from './upsertRow';
 
 export type SyncState = Omit<typeof syncState.$inferSelect, 'id'>;
 
+const getSyncStateQuery = prepareQuery(database => database.select().from(syncState));
+
 export function findSyncState(database: Database): SyncState | undefined {
-  return database.select().from(syncState).get();
+  return getSyncStateQuery(database).get();
 }
 
 export function saveSyncState(database: Database, state: SyncState): void {

@@ -1,4 +1,5 @@
 import type { Schemas } from '@/shared/api/types';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
 import { devices, stores } from '@/shared/database/schema/stores';
 import { upsertRow } from '@/shared/database/upsertRow';
@@ -8,8 +9,10 @@ import { requireValue } from '@/shared/utils/errors';
 
 export type Device = typeof devices.$inferSelect;
 
+const getDeviceQuery = prepareQuery(database => database.select().from(devices));
+
 export function findDevice(database: Database): Device | undefined {
-  return database.select().from(devices).get();
+  return getDeviceQuery(database).get();
 }
 
 export function getDevice(database: Database): Device {

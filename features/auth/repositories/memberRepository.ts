@@ -1,14 +1,22 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Schemas } from '@/shared/api/types';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
 import { members } from '@/shared/database/schema/stores';
 import { upsertRow } from '@/shared/database/upsertRow';
 
 export type Member = typeof members.$inferSelect;
 
+const getMemberQuery = prepareQuery(database =>
+  database
+    .select()
+    .from(members)
+    .where(eq(members.id, sql.placeholder('memberId')))
+);
+
 export function findMember(database: Database, memberId: string | null | undefined): Member | undefined {
-  return memberId ? database.select().from(members).where(eq(members.id, memberId)).get() : undefined;
+  return memberId ? getMemberQuery(database).get({ memberId }) : undefined;
 }
 
 export function listMembers(database: Database): Member[] {

@@ -7,6 +7,8 @@ import { productPrices, products } from '@/shared/database/schema/catalog';
 import type { Instant } from '@/shared/utils/dates';
 import type { Halalas } from '@/shared/utils/money';
 
+import { productCache } from './productRepository';
+
 export type ScopedPrice = typeof productPrices.$inferSelect;
 export type PriceScope = ScopedPrice['scope'];
 
@@ -76,9 +78,12 @@ function updateEffectivePrices(database: Database, changedRows: { productId: str
       .from(productPrices)
       .where(and(eq(productPrices.productId, products.id), eq(productPrices.scope, scope), IS_ACTIVE))
   );
-  database
-    .update(products)
-    .set({ price: sql`coalesce(${sql.join([...candidates, products.price], sql`, `)})` })
-    .where(inJsonArray(products.id, productIds))
-    .run();
+  productCache.updateRows(database, () => {
+    database
+      .update(products)
+      .set({ price: sql`coalesce(${sql.join([...candidates, products.price], sql`, `)})` })
+      .where(inJsonArray(products.id, productIds))
+      .run();
+    return productIds;
+  });
 }

@@ -2,10 +2,18 @@ import { and, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { replaceRows } from '@/shared/database/replaceRows';
+import { RowCache } from '@/shared/database/RowCache';
+import { memoizeByIdentity } from '@/shared/utils/memoize';
 import { products } from '@/shared/database/schema/catalog';
 import { requireValue } from '@/shared/utils/errors';
 
 export type Product = typeof products.$inferSelect;
+
+export const productCache = new RowCache(products, products.id, product => product.id);
+
+const sortActiveProducts = memoizeByIdentity((rows: ReadonlyMap<string, Product>) =>
+  [...rows.values()].filter(product => !product.isArchived).sort(compareProducts)
+);
 
 export function findProduct(database: Database, productId: string | undefined): Product | undefined {
   return productId ? database.select().from(products).where(eq(products.id, productId)).get() : undefined;
@@ -15,8 +23,9 @@ export function getProduct(database: Database, productId: string): Product {
   return requireValue(findProduct(database, productId), `product ${productId}`);
 }
 
+/** Returns the same array until a product changes, so callers must not modify it. */
 export function listActiveProducts(database: Database): Product[] {
-  return listProducts(database, { isArchived: false });
+  return sortActiveProducts(productCache.getRows(database));
 }
 
 export function listArchivedProducts(database: Database): Product[] {
@@ -40,7 +49,10 @@ export function getNextSortOrder(database: Database): number {
 }
 
 export function upsertProducts(database: Database, rows: Product[]): void {
-  replaceRows(database, products, rows);
+  productCache.updateRows(database, () => {
+    replaceRows(database, products, rows);
+    return rows.map(row => row.id);
+  });
 }
 
 /** Sets each product's sort order to its index in `productIds`. */
@@ -61,6 +73,12 @@ function listProducts(
     .select()
     .from(products)
     .where(and(eq(products.isArchived, isArchived), condition))
-    .orderBy(products.sortOrder, products.nameAr, products.id)
-    .all();
+    .all()
+    .sort(compareProducts);
+}
+
+function compareProducts(first: Product, second: Product): number {
+  return (
+    first.sortOrder - second.sortOrder || (`${first.nameAr} ${first.id}` < `${second.nameAr} ${second.id}` ? -1 : 1)
+  );
 }

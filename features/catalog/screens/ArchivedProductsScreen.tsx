@@ -15,14 +15,14 @@ import { ProductImage } from '../components/ProductImage';
 import { SearchHeader } from '../components/SearchHeader';
 import { useArchivedProducts } from '../hooks/useCatalog';
 import { useSetArchived } from '../hooks/useSetArchived';
-import { buildSearchIndex, querySearchIndex } from '../services/searchIndex';
+import { buildIndexEntry, querySearchIndex } from '../services/searchIndex';
 
 export function ArchivedProductsScreen({ navigation }: ScreenProps<'ArchivedProducts'>): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const [query, setQuery] = useState('');
   const products = useArchivedProducts();
-  const index = useMemo(() => buildSearchIndex(products), [products]);
+  const index = useMemo(() => products.map(buildIndexEntry), [products]);
   const setArchived = useSetArchived();
 
   if (products.length === 0)

@@ -37,11 +37,9 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
-export function buildSearchIndex<Item extends Searchable>(items: readonly Item[]): SearchIndex<Item> {
-  return items.map(item => {
-    const namesAndCodes = joinFields([item.nameAr, item.nameEn, item.plu, item.barcode]);
-    return { item, namesAndCodes, allFields: namesAndCodes + joinFields(item.aliases) };
-  });
+export function buildIndexEntry<Item extends Searchable>(item: Item): IndexEntry<Item> {
+  const namesAndCodes = joinFields([item.nameAr, item.nameEn, item.plu, item.barcode]);
+  return { item, namesAndCodes, allFields: namesAndCodes + joinFields(item.aliases) };
 }
 
 /** Returns the items that contain every word of `query`: best matches first, and ties in index order. */

@@ -9,7 +9,7 @@ import starterCatalog from '../data/starterCatalog.json';
 import { listActiveProducts } from '../repositories/productRepository';
 import { createCategory, findCategoryByName } from './categories';
 import { createProduct } from './saveProduct';
-import { buildSearchIndex, normalizeSearchText, querySearchIndex, type SearchIndex } from './searchIndex';
+import { buildIndexEntry, normalizeSearchText, querySearchIndex, type SearchIndex } from './searchIndex';
 
 /** `imageKey` is unique, and identifies the item. */
 export interface StarterItem extends BilingualName {
@@ -27,7 +27,7 @@ export const STARTER_CATEGORIES = starterCatalog.categories.map(({ key, ...names
 let searchIndex: SearchIndex<StarterItem> | undefined;
 
 export function searchStarterItems(query: string): StarterItem[] {
-  searchIndex ??= buildSearchIndex(STARTER_ITEMS);
+  searchIndex ??= STARTER_ITEMS.map(buildIndexEntry);
   return querySearchIndex(searchIndex, query);
 }
 

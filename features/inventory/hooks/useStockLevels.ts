@@ -2,11 +2,16 @@ import { products } from '@/shared/database/schema/catalog';
 import { stockLevels } from '@/shared/database/schema/inventory';
 import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
 
-import { countLowStockProducts, getStockLevel, getStockLevels, type StockLevel } from '../repositories/stockRepository';
+import {
+  countLowStockProducts,
+  getStockLevel,
+  getAllStockLevels,
+  type StockLevel,
+} from '../repositories/stockRepository';
 
 /** By product id. A product without moves has no entry. */
-export function useStockLevels(): Map<string, StockLevel> {
-  return useLiveQuery([stockLevels], getStockLevels);
+export function useStockLevels(): ReadonlyMap<string, StockLevel> {
+  return useLiveQuery([stockLevels], getAllStockLevels);
 }
 
 export function useStockLevel(productId: string): StockLevel {

@@ -1,5 +1,6 @@
 import { and, desc, eq, gt, inArray, isNull, lt, lte, ne, or } from 'drizzle-orm';
 
+import { prepareInsert } from '@/shared/database/prepareInsert';
 import type { Database } from '@/shared/database/database';
 import { localMoves } from '@/shared/database/schema/inventory';
 import { outbox } from '@/shared/database/schema/sync';
@@ -12,8 +13,10 @@ const IS_NOT_FAILED = or(isNull(outbox.status), ne(outbox.status, 'failed'));
 export type NewMove = typeof localMoves.$inferInsert;
 export type StoredMove = typeof localMoves.$inferSelect;
 
+const insertMove = prepareInsert(localMoves);
+
 export function insertMoves(database: Database, moves: NewMove[]): void {
-  database.insert(localMoves).values(moves).run();
+  moves.forEach(move => insertMove(database, move));
 }
 
 /** Lists the moves of the records after `sequenceNumber`, oldest first. */

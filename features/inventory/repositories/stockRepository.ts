@@ -1,11 +1,29 @@
-import { and, count, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, lte, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
+import { inJsonArray } from '@/shared/database/inJsonArray';
+import { prepareQuery } from '@/shared/database/prepareQuery';
+import { replaceRows } from '@/shared/database/replaceRows';
+import { RowCache } from '@/shared/database/RowCache';
 import { products } from '@/shared/database/schema/catalog';
 import { stockLevels } from '@/shared/database/schema/inventory';
 import type { Thousandths } from '@/shared/utils/quantity';
 
 export type StockLevel = typeof stockLevels.$inferSelect;
+
+const levelCache = new RowCache(stockLevels, stockLevels.productId, level => level.productId);
+const getLevelsQuery = prepareQuery(database =>
+  database
+    .select()
+    .from(stockLevels)
+    .where(inJsonArray(stockLevels.productId, sql.placeholder('productIds')))
+);
+const getReorderLevelsQuery = prepareQuery(database =>
+  database
+    .select({ id: products.id, reorderLevel: products.reorderLevel, isArchived: products.isArchived })
+    .from(products)
+    .where(inJsonArray(products.id, sql.placeholder('productIds')))
+);
 
 export function createEmptyLevel(productId: string): StockLevel {
   return {
@@ -25,13 +43,13 @@ export function getStockLevel(database: Database, productId: string): StockLevel
   return level ?? createEmptyLevel(productId);
 }
 
-/** Returns the levels of `productIds`, or all levels, by product id. A product without moves has no entry. */
-export function getStockLevels(database: Database, productIds?: string[]): Map<string, StockLevel> {
-  const levels = database
-    .select()
-    .from(stockLevels)
-    .where(productIds && inArray(stockLevels.productId, productIds))
-    .all();
+/** By product id. A product without moves has no entry. */
+export function getAllStockLevels(database: Database): ReadonlyMap<string, StockLevel> {
+  return levelCache.getRows(database);
+}
+
+export function getStockLevels(database: Database, productIds: string[]): Map<string, StockLevel> {
+  const levels = getLevelsQuery(database).all({ productIds: JSON.stringify(productIds) });
   return new Map(levels.map(level => [level.productId, level]));
 }
 
@@ -63,29 +81,13 @@ export function countLowStockProducts(database: Database): number {
 
 /** Archived products have no entry. */
 export function getReorderLevels(database: Database, productIds: string[]): Map<string, Thousandths> {
-  const rows = database
-    .select({ id: products.id, reorderLevel: products.reorderLevel, isArchived: products.isArchived })
-    .from(products)
-    .where(inArray(products.id, productIds))
-    .all();
+  const rows = getReorderLevelsQuery(database).all({ productIds: JSON.stringify(productIds) });
   return new Map(rows.filter(row => !row.isArchived).map(row => [row.id, row.reorderLevel]));
 }
 
 export function upsertStockLevels(database: Database, levels: StockLevel[]): void {
-  database
-    .insert(stockLevels)
-    .values(levels)
-    .onConflictDoUpdate({
-      target: stockLevels.productId,
-      set: {
-        quantity: sql`excluded.quantity`,
-        averageCost: sql`excluded.average_cost`,
-        recentReceipts: sql`excluded.recent_receipts`,
-        movedAt: sql`excluded.moved_at`,
-        countedAt: sql`excluded.counted_at`,
-        hasPendingMoves: sql`excluded.has_pending_moves`,
-        isAlerted: sql`excluded.is_alerted`,
-      },
-    })
-    .run();
+  levelCache.updateRows(database, () => {
+    replaceRows(database, stockLevels, levels);
+    return levels.map(level => level.productId);
+  });
 }

@@ -6,7 +6,7 @@ import { decodeMoney, type Halalas, multiplyPrice } from '@/shared/utils/money';
 import { decodeQuantity, type Thousandths } from '@/shared/utils/quantity';
 
 import { listCountLines } from '../repositories/countRepository';
-import { getStockLevels } from '../repositories/stockRepository';
+import { getAllStockLevels } from '../repositories/stockRepository';
 
 export interface VarianceLine {
   productId: string;
@@ -18,7 +18,7 @@ export interface VarianceLine {
 
 /** The variances of the count in progress, as far as this device knows the levels. */
 export function listDraftVariances(database: Database): VarianceLine[] {
-  const levels = getStockLevels(database);
+  const levels = getAllStockLevels(database);
   const lines = listCountLines(database).map(({ productId, countedQuantity, expectedQuantity }) => {
     const variance = countedQuantity - expectedQuantity;
     const varianceCost = multiplyPrice(levels.get(productId)?.averageCost ?? 0, variance);

@@ -1,11 +1,15 @@
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
+import { replaceRows } from '@/shared/database/replaceRows';
 import { signingChains } from '@/shared/database/schema/invoicing';
 import { RuleError } from '@/shared/utils/errors';
 
 export type SigningChain = typeof signingChains.$inferSelect;
 
+const getChainQuery = prepareQuery(database => database.select().from(signingChains));
+
 export function findChain(database: Database): SigningChain | undefined {
-  return database.select().from(signingChains).get();
+  return getChainQuery(database).get();
 }
 
 export function getChain(database: Database): SigningChain {
@@ -23,5 +27,6 @@ export function replaceChain(
 }
 
 export function updateChain(database: Database, change: Partial<SigningChain>): void {
-  database.update(signingChains).set(change).run();
+  const chain = findChain(database);
+  if (chain) replaceRows(database, signingChains, [{ ...chain, ...change }]);
 }

@@ -2,6 +2,7 @@ import { and, count, desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Schemas } from '@/shared/api/types';
 import type { Database } from '@/shared/database/database';
+import { prepareInsert } from '@/shared/database/prepareInsert';
 import { documents } from '@/shared/database/schema/invoicing';
 import { decodeInstant } from '@/shared/utils/dates';
 import { requireValue } from '@/shared/utils/errors';
@@ -9,9 +10,7 @@ import { requireValue } from '@/shared/utils/errors';
 export type IssuedDocument = typeof documents.$inferSelect;
 export type PendingDocument = Pick<IssuedDocument, 'effectiveAt' | 'fault'>;
 
-export function insertDocument(database: Database, row: typeof documents.$inferInsert): void {
-  database.insert(documents).values(row).run();
-}
+export const insertDocument = prepareInsert(documents);
 
 /** A sale has several documents once a rejected one is replaced, and shows the state of the latest. */
 export function findLatestDocument(database: Database, saleId: string): IssuedDocument | undefined {

@@ -1,5 +1,5 @@
 import { listActiveProducts, type Product } from '@/features/catalog/repositories/productRepository';
-import { getStockLevels } from '@/features/inventory/repositories/stockRepository';
+import { getAllStockLevels } from '@/features/inventory/repositories/stockRepository';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { type Database, runTransaction } from '@/shared/database/database';
 import type { Actor } from '@/shared/database/outbox';
@@ -23,7 +23,7 @@ export interface BuyingListItem extends Omit<LineValues, 'price'> {
 /** Lists what to buy so that the stock is still at the reorder level after `dayCount` days of average sales. */
 export function buildBuyingList(database: Database, dayCount: number): BuyingListItem[] {
   const dailyQuantities = findSalesRates(database)?.dailyQuantities ?? {};
-  const levels = getStockLevels(database);
+  const levels = getAllStockLevels(database);
   const lastLines = new Map(listLastLines(database).map(line => [line.productId, line]));
   return listActiveProducts(database).flatMap(product => {
     const dailyQuantity = dailyQuantities[product.id] ?? 0;

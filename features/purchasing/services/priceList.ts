@@ -1,7 +1,7 @@
 /** The rows of Today's prices. */
 import { listActiveProducts, type Product } from '@/features/catalog/repositories/productRepository';
 import { isValidPrice, type NewPrice } from '@/features/catalog/services/changePrices';
-import { getStockLevels } from '@/features/inventory/repositories/stockRepository';
+import { getAllStockLevels } from '@/features/inventory/repositories/stockRepository';
 import type { Database } from '@/shared/database/database';
 import type { Instant } from '@/shared/utils/dates';
 import { type Halalas, parseMoney } from '@/shared/utils/money';
@@ -30,7 +30,7 @@ export interface PriceListItem {
 export type PriceEdit = NewPrice & { product: Product };
 
 export function buildPriceList(database: Database, businessDayStart: Instant): PriceListItem[] {
-  const levels = getStockLevels(database);
+  const levels = getAllStockLevels(database);
   const todaysLines = listFirstLinesSince(database, businessDayStart);
   const boughtTodayIds = new Set(todaysLines.map(line => line.productId));
   // After several deliveries today, the previous margin is the one from before the first.

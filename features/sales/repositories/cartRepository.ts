@@ -1,5 +1,6 @@
-import { eq, isNotNull, isNull } from 'drizzle-orm';
+import { eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
 import { carts } from '@/shared/database/schema/carts';
 import { upsertRow } from '@/shared/database/upsertRow';
@@ -8,8 +9,19 @@ import type { Instant } from '@/shared/utils/dates';
 export type Cart = typeof carts.$inferSelect;
 export type HeldCart = Cart & { heldAt: Instant };
 
+const getActiveCartQuery = prepareQuery(database => database.select().from(carts).where(isNull(carts.heldAt)));
+const getCartQuery = prepareQuery(database =>
+  database
+    .select()
+    .from(carts)
+    .where(eq(carts.id, sql.placeholder('cartId')))
+);
+const getDeletionQuery = prepareQuery(database =>
+  database.delete(carts).where(eq(carts.id, sql.placeholder('cartId')))
+);
+
 export function findActiveCart(database: Database): Cart | undefined {
-  return database.select().from(carts).where(isNull(carts.heldAt)).get();
+  return getActiveCartQuery(database).get();
 }
 
 /** Oldest first. */
@@ -22,7 +34,7 @@ export function countHeldCarts(database: Database): number {
 }
 
 export function findCart(database: Database, cartId: string): Cart | undefined {
-  return database.select().from(carts).where(eq(carts.id, cartId)).get();
+  return getCartQuery(database).get({ cartId });
 }
 
 export function saveCart(database: Database, cart: Cart): void {
@@ -30,5 +42,5 @@ export function saveCart(database: Database, cart: Cart): void {
 }
 
 export function deleteCart(database: Database, cartId: string): void {
-  database.delete(carts).where(eq(carts.id, cartId)).run();
+  getDeletionQuery(database).run({ cartId });
 }

@@ -1,5 +1,7 @@
-import { eq, sum } from 'drizzle-orm';
+import { eq, sum, sql } from 'drizzle-orm';
 
+import { prepareQuery } from '@/shared/database/prepareQuery';
+import { prepareInsert } from '@/shared/database/prepareInsert';
 import type { Database } from '@/shared/database/database';
 import { payments, saleLines, sales } from '@/shared/database/schema/sales';
 import { requireValue } from '@/shared/utils/errors';
@@ -12,8 +14,18 @@ export type Sale = typeof sales.$inferSelect & { lines: SaleLine[]; payments: Pa
 export type NewSaleLine = Omit<typeof saleLines.$inferInsert, 'saleId' | 'lineIndex'>;
 export type NewSale = typeof sales.$inferInsert & { lines: NewSaleLine[]; payments: Payment[] };
 
+const getSaleQuery = prepareQuery(database =>
+  database
+    .select()
+    .from(sales)
+    .where(eq(sales.id, sql.placeholder('saleId')))
+);
+const insertSaleRow = prepareInsert(sales);
+const insertLine = prepareInsert(saleLines);
+const insertPayment = prepareInsert(payments);
+
 export function findSale(database: Database, saleId: string): Sale | undefined {
-  const sale = database.select().from(sales).where(eq(sales.id, saleId)).get();
+  const sale = getSaleQuery(database).get({ saleId });
   if (!sale) return undefined;
   return {
     ...sale,
@@ -28,16 +40,9 @@ export function getSale(database: Database, saleId: string): Sale {
 
 export function insertSale(database: Database, sale: NewSale): void {
   const saleId = sale.id;
-  database.insert(sales).values(sale).run();
-  database
-    .insert(saleLines)
-    .values(sale.lines.map((line, lineIndex) => ({ ...line, saleId, lineIndex })))
-    .run();
-  if (sale.payments.length === 0) return;
-  database
-    .insert(payments)
-    .values(sale.payments.map((payment, paymentIndex) => ({ ...payment, saleId, paymentIndex })))
-    .run();
+  insertSaleRow(database, sale);
+  sale.lines.forEach((line, lineIndex) => insertLine(database, { ...line, saleId, lineIndex }));
+  sale.payments.forEach((payment, paymentIndex) => insertPayment(database, { ...payment, saleId, paymentIndex }));
 }
 
 export function listCreditNotes(database: Database, originalSaleId: string): (typeof sales.$inferSelect)[] {

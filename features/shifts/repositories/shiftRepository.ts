@@ -1,5 +1,6 @@
 import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
 import { type ShiftClosing, shifts } from '@/shared/database/schema/shifts';
 import type { Instant } from '@/shared/utils/dates';
@@ -8,8 +9,10 @@ import { requireValue } from '@/shared/utils/errors';
 export type Shift = typeof shifts.$inferSelect;
 export type ClosedShift = Shift & { closedAt: Instant; closing: ShiftClosing };
 
+const getOpenShiftQuery = prepareQuery(database => database.select().from(shifts).where(isNull(shifts.closedAt)));
+
 export function findOpenShift(database: Database): Shift | undefined {
-  return database.select().from(shifts).where(isNull(shifts.closedAt)).get();
+  return getOpenShiftQuery(database).get();
 }
 
 export function getClosedShift(database: Database, shiftId: string): ClosedShift {

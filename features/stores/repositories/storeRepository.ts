@@ -1,7 +1,8 @@
-import { desc, eq } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
 import type { Schemas } from '@/shared/api/types';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
 import { branches, stores } from '@/shared/database/schema/stores';
 import { upsertRow } from '@/shared/database/upsertRow';
@@ -10,14 +11,22 @@ import { requireValue } from '@/shared/utils/errors';
 export type Store = typeof stores.$inferSelect;
 export type Branch = typeof branches.$inferSelect;
 
+const getStoreQuery = prepareQuery(database => database.select().from(stores));
+const getBranchQuery = prepareQuery(database =>
+  database
+    .select()
+    .from(branches)
+    .where(eq(branches.id, sql.placeholder('branchId')))
+);
+
 export function getStore(database: Database): Store {
-  return requireValue(database.select().from(stores).get(), 'the store');
+  return requireValue(getStoreQuery(database).get(), 'the store');
 }
 
 /** Returns the branch that this device is registered in. */
 export function getBranch(database: Database): Branch {
   const { branchId } = getDevice(database);
-  return requireValue(database.select().from(branches).where(eq(branches.id, branchId)).get(), `branch ${branchId}`);
+  return requireValue(getBranchQuery(database).get({ branchId }), `branch ${branchId}`);
 }
 
 export function listActiveBranches(database: Database): Branch[] {
