@@ -31,5 +31,6 @@ module.exports = {
       transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { isServer: true } }] },
     },
     createNativeProject('android', ['**/*.test.tsx']),
+    createNativeProject('ios', ['**/app/*.test.tsx', '**/shared/platform/native/*.test.tsx']),
   ],
 };

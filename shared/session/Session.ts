@@ -163,6 +163,11 @@ export class Session {
   }
 }
 
+/** True from the first sign-in on, even after every user has signed out. */
+export async function hasStoredSession({ keyValueStorage }: PlatformServices): Promise<boolean> {
+  return (await keyValueStorage.getItem(STORAGE_KEY)) !== null;
+}
+
 async function consumeUnlockedReload({ keyValueStorage, clock }: PlatformServices): Promise<boolean> {
   const reloadTime = await keyValueStorage.getItem(RELOAD_TIME_KEY);
   if (reloadTime === null) return false;

@@ -44,3 +44,7 @@ export function findDeviceSecret(platform: PlatformServices, deviceId: string): 
 export function saveDeviceSecret(platform: PlatformServices, deviceId: string, secret: string): void {
   platform.secureStorage.setItem(`deviceSecret.${deviceId}`, secret);
 }
+
+export function deleteDeviceSecret(platform: PlatformServices, deviceId: string): Promise<void> {
+  return platform.secureStorage.removeItem(`deviceSecret.${deviceId}`);
+}

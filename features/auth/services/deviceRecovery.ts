@@ -3,10 +3,26 @@ import { type ApiClient, readData } from '@/shared/api/client';
 import type { Schemas } from '@/shared/api/types';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { hasRole } from '@/shared/session/roles';
+import { hasStoredSession } from '@/shared/session/Session';
 import { RuleError } from '@/shared/utils/errors';
 
-import { findDevice, findDeviceSecret, findStoreId, getDevice } from '../repositories/deviceRepository';
+import {
+  deleteDeviceSecret,
+  findDevice,
+  findDeviceSecret,
+  findStoreId,
+  getDevice,
+} from '../repositories/deviceRepository';
 import { signIn, type VerifiedUser } from './signIn';
+
+/**
+ * A backup that is restored onto the same iPhone brings back the keystore and an outdated database, but no session.
+ * Selling from it would repeat invoice numbers, so it is treated like a restore onto another phone.
+ */
+export async function discardRestoredIdentity({ database, platform }: ServiceContext): Promise<void> {
+  const device = findDevice(database);
+  if (device && !(await hasStoredSession(platform))) await deleteDeviceSecret(platform, device.id);
+}
 
 export function isDeviceSecretLost({ database, platform }: ServiceContext): boolean {
   const device = findDevice(database);
