@@ -48,6 +48,6 @@ export function allowBlank<Output>(field: z.ZodType<Output, string>): z.ZodType<
 export const shortTextField = createTextField(MAX_SHORT_TEXT_LENGTH);
 export const longTextField = createTextField(MAX_LONG_TEXT_LENGTH);
 export const nameField = shortTextField.min(1, createMessage('common.validation.required'));
-export const moneyField = createNumberField(parseMoney, 'common.validation.money');
+const moneyField = createNumberField(parseMoney, 'common.validation.money');
 export const quantityField = createNumberField(parseQuantity, 'common.validation.quantity');
 export const sixDigitField = createDigitsField(/^\d{6}$/, 'common.validation.sixDigits');

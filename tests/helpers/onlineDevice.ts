@@ -35,7 +35,7 @@ interface OnlineDeviceOptions {
 }
 
 /** Signs in, and chooses TEST_PIN. */
-export async function signInByCode(context: ServiceContext, contact: string): Promise<void> {
+async function signInByCode(context: ServiceContext, contact: string): Promise<void> {
   const user = await verifyContact(context, contact);
   await signIn(context, user);
   context.session.savePin(user.account.user_id, TEST_PIN);

@@ -18,7 +18,7 @@ export function projectLevels(levels: Map<string, StockLevel>, moves: NewMove[])
   return [...projectedLevels.values()];
 }
 
-export function hasMovedAfter(level: StockLevel, instant: Instant): boolean {
+function hasMovedAfter(level: StockLevel, instant: Instant): boolean {
   return level.movedAt !== null && level.movedAt > instant;
 }
 

@@ -5,7 +5,7 @@ import { formatQuantity, type SellMode, type Thousandths } from '@/shared/utils/
 
 import type { LineValues } from '../services/purchaseAmounts';
 
-export function describeQuantity(t: TFunction, quantity: Thousandths, sellMode: SellMode): string {
+function describeQuantity(t: TFunction, quantity: Thousandths, sellMode: SellMode): string {
   return t(`purchasing.quantities.${sellMode}`, { quantity: formatQuantity(quantity, sellMode) });
 }
 

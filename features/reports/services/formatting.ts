@@ -57,7 +57,7 @@ export function formatQuarter(t: TFunction, date: string): string {
 }
 
 /** "8 January 2027" */
-export function formatDay(t: TFunction, date: string): string {
+function formatDay(t: TFunction, date: string): string {
   return `${splitDate(date).day} ${formatMonth(t, date)}`;
 }
 

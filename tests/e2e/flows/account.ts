@@ -55,12 +55,12 @@ export async function enterPin(app: AppPage): Promise<void> {
   await app.pressKeys(TEST_PIN);
 }
 
-export async function registerDevice(app: AppPage): Promise<void> {
+async function registerDevice(app: AppPage): Promise<void> {
   await app.pressControl(app.t('stores.device.submit'));
   await choosePin(app);
 }
 
-export async function onboardDevice(app: AppPage): Promise<void> {
+async function onboardDevice(app: AppPage): Promise<void> {
   await app.fillField(app.t('onboarding.otp'), '123456');
   await app.pressControl(app.t('onboarding.submit'));
   await app.pressControl(app.t('onboarding.goToCheckout'));

@@ -28,7 +28,7 @@ export async function fillLineFields(app: AppPage, ...texts: string[]): Promise<
   }
 }
 
-export async function addPurchaseLine(app: AppPage, { product, quantity, unitCost }: PurchaseLineInput): Promise<void> {
+async function addPurchaseLine(app: AppPage, { product, quantity, unitCost }: PurchaseLineInput): Promise<void> {
   await pressProductRow(app, product);
   await fillLineFields(app, quantity, unitCost);
   await app.pressControl(matchLabel(app.t('common.add')));

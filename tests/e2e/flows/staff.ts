@@ -4,7 +4,7 @@ import { generateEmailAddress } from '@/tests/helpers/server';
 import type { AppPage } from '../support/AppPage';
 import { choosePin, enterPin, signIn } from './account';
 
-export const CASHIER_NAME = 'Yousef';
+const CASHIER_NAME = 'Yousef';
 
 /** Invites a member to this device's branch, as the owner. Ends on the More tab, and returns their contact. */
 export async function inviteMember(app: AppPage, name: string, role: Role): Promise<string> {
