@@ -2,6 +2,7 @@ import { and, eq, inArray, isNotNull, lte, ne, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
 import { inJsonArray } from '@/shared/database/inJsonArray';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import { replaceRows } from '@/shared/database/replaceRows';
 import { productPrices, products } from '@/shared/database/schema/catalog';
 import type { Instant } from '@/shared/utils/dates';
@@ -22,22 +23,36 @@ export const SCOPES_BY_PRECEDENCE: readonly PriceScope[] = ['branch_today', 'bra
 
 const IS_ACTIVE = and(isNotNull(productPrices.price), eq(productPrices.isExpired, false));
 
-export function findScopedPrice(database: Database, productId: string, scope: PriceScope): ScopedPrice | undefined {
-  return database
+const getPricesQuery = prepareQuery(database =>
+  database
     .select()
     .from(productPrices)
-    .where(and(eq(productPrices.productId, productId), eq(productPrices.scope, scope)))
-    .get();
+    .where(eq(productPrices.productId, sql.placeholder('productId')))
+);
+
+const getEffectivePriceUpdate = prepareQuery(database => {
+  const candidates = SCOPES_BY_PRECEDENCE.map(scope =>
+    database
+      .select({ price: productPrices.price })
+      .from(productPrices)
+      .where(and(eq(productPrices.productId, products.id), eq(productPrices.scope, scope), IS_ACTIVE))
+  );
+  return database
+    .update(products)
+    .set({ price: sql`coalesce(${sql.join([...candidates, products.price], sql`, `)})` })
+    .where(inJsonArray(products.id, sql.placeholder('productIds')));
+});
+
+export function findScopedPrice(database: Database, productId: string, scope: PriceScope): ScopedPrice | undefined {
+  const rows = getPricesQuery(database).all({ productId });
+  return rows.find(row => row.scope === scope);
 }
 
 /** Returns the price in effect, followed by the prices that it overrides. */
 export function listActivePrices(database: Database, productId: string): ActivePrice[] {
-  const rows = database
-    .select({ scope: productPrices.scope, price: sql<Halalas>`${productPrices.price}` })
-    .from(productPrices)
-    .where(and(eq(productPrices.productId, productId), IS_ACTIVE))
-    .all();
-  return SCOPES_BY_PRECEDENCE.flatMap(scope => rows.filter(row => row.scope === scope));
+  const rows = getPricesQuery(database).all({ productId });
+  const prices = rows.flatMap(({ scope, price, isExpired }) => (price === null || isExpired ? [] : { scope, price }));
+  return SCOPES_BY_PRECEDENCE.flatMap(scope => prices.filter(price => price.scope === scope));
 }
 
 /** Returns the scope of the price in effect, by product id, for the products that have an active override. */
@@ -72,18 +87,8 @@ export function updateExpiredPrices(database: Database, now: Instant): void {
 function updateEffectivePrices(database: Database, changedRows: { productId: string }[]): void {
   if (changedRows.length === 0) return;
   const productIds = changedRows.map(row => row.productId);
-  const candidates = SCOPES_BY_PRECEDENCE.map(scope =>
-    database
-      .select({ price: productPrices.price })
-      .from(productPrices)
-      .where(and(eq(productPrices.productId, products.id), eq(productPrices.scope, scope), IS_ACTIVE))
-  );
   productCache.updateRows(database, () => {
-    database
-      .update(products)
-      .set({ price: sql`coalesce(${sql.join([...candidates, products.price], sql`, `)})` })
-      .where(inJsonArray(products.id, productIds))
-      .run();
+    getEffectivePriceUpdate(database).run({ productIds: JSON.stringify(productIds) });
     return productIds;
   });
 }

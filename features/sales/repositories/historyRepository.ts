@@ -1,4 +1,4 @@
-import { and, between, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, between, desc, eq, sql } from 'drizzle-orm';
 
 import type { IssuedDocument } from '@/features/invoicing/repositories/documentRepository';
 import type { Database } from '@/shared/database/database';
@@ -50,13 +50,9 @@ export function listHistoryEntries(database: Database, filter: HistoryFilter, li
 
 /** `issuedAt` is truncated to the second, as in a QR code. A replaced document still finds its sale. */
 export function findSaleIdByHash(database: Database, issuedAt: Instant, invoiceHash: string): string | undefined {
-  // Naming every state lets SQLite use the index on (zatca_state, issued_at).
-  const hasAnyState = inArray(documents.zatcaState, ['pending', 'reported', 'rejected']);
   return database
     .select({ saleId: documents.saleId })
     .from(documents)
-    .where(
-      and(hasAnyState, between(documents.issuedAt, issuedAt, issuedAt + 999), eq(documents.invoiceHash, invoiceHash))
-    )
+    .where(and(between(documents.issuedAt, issuedAt, issuedAt + 999), eq(documents.invoiceHash, invoiceHash)))
     .get()?.saleId;
 }

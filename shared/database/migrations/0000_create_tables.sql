@@ -149,7 +149,8 @@ CREATE TABLE `documents` (
 CREATE UNIQUE INDEX `documents_id_unique` ON `documents` (`id`);--> statement-breakpoint
 CREATE INDEX `documents_sale` ON `documents` (`sale_id`);--> statement-breakpoint
 CREATE INDEX `documents_state` ON `documents` (`zatca_state`,`is_replaced`,`effective_at`);--> statement-breakpoint
-CREATE INDEX `documents_task` ON `documents` (`task`);--> statement-breakpoint
+CREATE INDEX `documents_issued_at` ON `documents` (`issued_at`);--> statement-breakpoint
+CREATE INDEX `documents_task` ON `documents` (`task`) WHERE task is not null;--> statement-breakpoint
 CREATE TABLE `signing_chains` (
 	`device_id` text PRIMARY KEY NOT NULL,
 	`certificate` text NOT NULL,
@@ -268,7 +269,7 @@ CREATE UNIQUE INDEX `sales_invoiceNumber_unique` ON `sales` (`invoice_number`);-
 CREATE INDEX `sales_shift` ON `sales` (`shift_id`,`sequence_number`);--> statement-breakpoint
 CREATE INDEX `sales_issued_at` ON `sales` (`issued_at`);--> statement-breakpoint
 CREATE INDEX `sales_sequence_number` ON `sales` (`sequence_number`);--> statement-breakpoint
-CREATE INDEX `sales_original` ON `sales` (`original_sale_id`);--> statement-breakpoint
+CREATE INDEX `sales_original` ON `sales` (`original_sale_id`) WHERE original_sale_id is not null;--> statement-breakpoint
 CREATE TABLE `cash_movements` (
 	`id` text PRIMARY KEY NOT NULL,
 	`shift_id` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Schemas } from '@/shared/api/types';
@@ -61,7 +62,10 @@ export const documents = sqliteTable(
   table => [
     index('documents_sale').on(table.saleId),
     index('documents_state').on(table.zatcaState, table.isReplaced, table.effectiveAt),
-    index('documents_task').on(table.task),
+    index('documents_issued_at').on(table.issuedAt),
+    index('documents_task')
+      .on(table.task)
+      .where(sql`task is not null`),
   ]
 );
 

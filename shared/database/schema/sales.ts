@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Schemas } from '@/shared/api/types';
@@ -31,7 +32,9 @@ export const sales = sqliteTable(
     index('sales_shift').on(table.shiftId, table.sequenceNumber),
     index('sales_issued_at').on(table.issuedAt),
     index('sales_sequence_number').on(table.sequenceNumber),
-    index('sales_original').on(table.originalSaleId),
+    index('sales_original')
+      .on(table.originalSaleId)
+      .where(sql`original_sale_id is not null`),
   ]
 );
 
