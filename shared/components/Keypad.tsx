@@ -49,7 +49,7 @@ export function Keypad({ onKeyPress, hasDecimalPoint = true }: KeypadProps): Rea
   }
 
   return (
-    <View style={{ gap }}>
+    <View style={[styles.keypad, { gap }]}>
       {KEY_ROWS.map((keys, rowIndex) => (
         <LeftToRightRow key={rowIndex} style={{ gap }}>
           {keys.map(renderKey)}
@@ -60,5 +60,7 @@ export function Keypad({ onKeyPress, hasDecimalPoint = true }: KeypadProps): Rea
 }
 
 const styles = StyleSheet.create({
+  // At the bottom of any free space, within reach of a thumb.
+  keypad: { marginTop: 'auto' },
   key: { flex: 1, borderRadius: radius.md, backgroundColor: colors.surfaceMuted },
 });

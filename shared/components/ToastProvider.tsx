@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { radius, sizes, spacing } from '../theme/tokens';
 import { requireValue } from '../utils/errors';
 import { AppText } from './AppText';
 
@@ -32,15 +33,15 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     <ToastContext value={showToast}>
       {children}
       {toast && (
-        // At the top, where it cannot cover the main action of the screen.
+        // At the top, where it covers neither the main action of the screen nor the buttons of the title bar.
         <View key={toast.id} style={[StyleSheet.absoluteFill, toast.action ? styles.withAction : styles.withoutAction]}>
           <Snackbar
             visible
             duration={TOAST_DURATION_MS}
             action={toast.action}
             onDismiss={() => setToast(undefined)}
-            wrapperStyle={{ top: insets.top, bottom: 'auto' }}
-            style={!toast.action && styles.withoutAction}
+            wrapperStyle={[styles.wrapper, { top: insets.top }]}
+            style={[styles.toast, !toast.action && styles.withoutAction]}
           >
             <AppText color="surface">{toast.text}</AppText>
           </Snackbar>
@@ -51,6 +52,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 const styles = StyleSheet.create({
+  wrapper: { bottom: 'auto', alignItems: 'center', paddingHorizontal: sizes.touchTarget },
+  toast: { width: '100%', maxWidth: sizes.contentWidth, margin: spacing.xs, borderRadius: radius.md },
   withAction: { pointerEvents: 'box-none' },
   withoutAction: { pointerEvents: 'none' },
 });

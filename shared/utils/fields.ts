@@ -3,7 +3,6 @@ import { z } from 'zod';
 
 import type { TranslationKey } from '../locales/resources';
 import { normalizeDigits } from './decimal';
-import { parseMoney } from './money';
 import { parseQuantity } from './quantity';
 import { cleanText } from './text';
 
@@ -48,6 +47,5 @@ export function allowBlank<Output>(field: z.ZodType<Output, string>): z.ZodType<
 export const shortTextField = createTextField(MAX_SHORT_TEXT_LENGTH);
 export const longTextField = createTextField(MAX_LONG_TEXT_LENGTH);
 export const nameField = shortTextField.min(1, createMessage('common.validation.required'));
-const moneyField = createNumberField(parseMoney, 'common.validation.money');
 export const quantityField = createNumberField(parseQuantity, 'common.validation.quantity');
 export const sixDigitField = createDigitsField(/^\d{6}$/, 'common.validation.sixDigits');

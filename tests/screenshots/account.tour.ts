@@ -22,4 +22,8 @@ test('account', async ({ app }) => {
   await choosePin(app);
   await app.getByLabel(t('onboarding.otp')).waitFor();
   await captureScreen(app, 'account-onboarding');
+  await app.page.evaluate(() => localStorage.setItem('session', 'invalid JSON'));
+  await app.page.reload();
+  await app.getByText(new RegExp(t('common.crash.title'))).waitFor();
+  await captureScreen(app, 'crash');
 });

@@ -21,6 +21,7 @@ test('tax', async ({ app }) => {
   }
   await app.pressControl(t('sales.receipt.newSale'));
   await app.page.clock.setSystemTime(Date.now() + HOUR_MS);
+  await app.page.evaluate(() => dispatchEvent(new Event('focus')));
   await app.getByLabel(t('onboarding.clock.title')).waitFor();
   await captureScreen(app, 'tax-banners');
   await app.pressControl(t('onboarding.clock.title'));
