@@ -1,6 +1,7 @@
 /** `npm run dev`: the server with its reporting worker, the phone's bundler and the browser preview. */
 import { spawnSync } from 'node:child_process';
 
+// It loads only from an ES module, hence this file's extension.
 import concurrently from 'concurrently';
 
 const SERVER_COMMAND = 'poetry -C server run python -m dev.serve';
