@@ -30,6 +30,7 @@ class FlagCode(StrEnum):
     EXCESS_REFUND = "excess_refund"
     DUPLICATE_BARCODE = "duplicate_barcode"
     DUPLICATE_PLU = "duplicate_plu"
+    PURCHASE_CONFLICT = "purchase_conflict"
 
 
 class Device(StoreRow):

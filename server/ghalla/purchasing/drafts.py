@@ -48,6 +48,8 @@ def _edit_remainder(context: RecordContext, received: Purchase, edit: PurchaseEd
     """Keep the saved lines that the received purchase lacks in a draft with a derived id."""
     received_line_ids = {line.id for line in received.lines}
     missing_lines = [line for line in edit.saved_lines if line.id not in received_line_ids]
+    edited_lines = [line for line in edit.saved_lines if line.id in received_line_ids]
+    purchases.flag_conflicting_lines(context, received, edited_lines)
     remainder_id = uuid5(received.id, "remainder")
     remainder = purchases.find_purchase(context, remainder_id)
     if not missing_lines and (remainder is None or remainder.status is PurchaseStatus.DELETED):

@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
+from ghalla.devices.models import FlagCode
 from ghalla.devices.records import RecordContext
 from ghalla.errors import ForbiddenError
 from ghalla.money import ZERO
 from ghalla.purchasing.amounts import update_amounts
-from ghalla.purchasing.models import Purchase, PurchaseLine, PurchaseStatus, VatMode
+from ghalla.purchasing.models import Purchase, PurchaseLine, PurchaseStatus, Supplier, VatMode
 from ghalla.purchasing.schemas import PurchaseDetails, PurchaseLineData
 from ghalla.purchasing.suppliers import update_has_purchases
 from ghalla.schemas import MIN_INSTANT
@@ -76,3 +77,21 @@ def supersede_record(context: RecordContext, purchase: Purchase) -> None:
 
 def advance_updated_at(context: RecordContext, purchase: Purchase) -> None:
     purchase.updated_at = max(purchase.updated_at, context.record.occurred_at)
+
+
+def describe_purchase(context: RecordContext, purchase: Purchase) -> str:
+    supplier = context.find_row(Supplier, purchase.supplier_id) if purchase.supplier_id else None
+    return supplier.name if supplier else purchase.invoice_number
+
+
+def flag_conflicting_lines(
+    context: RecordContext, received: Purchase, lines: list[PurchaseLineData]
+) -> None:
+    """Tell a manager if lines, which arrived too late to count, differ from the received ones."""
+    received_values = {
+        (line.id, line.quantity, line.carton_count, line.price) for line in received.lines
+    }
+    if {
+        (line.id, line.quantity, line.carton_count, line.price) for line in lines
+    } - received_values:
+        context.add_flag(FlagCode.PURCHASE_CONFLICT, describe_purchase(context, received))

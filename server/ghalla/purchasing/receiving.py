@@ -43,7 +43,7 @@ def reverse_purchase(context: RecordContext, record: PurchaseReversalRecord) -> 
     _post_purchase_moves(context, purchase, received_at, moves)
     context.add_audit_entry(
         AuditAction.PURCHASE_REVERSED,
-        _describe_purchase(context, purchase),
+        purchases.describe_purchase(context, purchase),
         amount=f"{purchase.net_total + purchase.input_vat:.2f}",
     )
 
@@ -81,8 +81,3 @@ def _post_purchase_moves(
 ) -> None:
     source = MoveSource(context.device.store, purchase.branch_id, purchase.id, occurred_at)
     post_moves(context.session, source, moves)
-
-
-def _describe_purchase(context: RecordContext, purchase: Purchase) -> str:
-    supplier = context.find_row(Supplier, purchase.supplier_id) if purchase.supplier_id else None
-    return supplier.name if supplier else purchase.invoice_number

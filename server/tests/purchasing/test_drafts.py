@@ -1,3 +1,6 @@
+import pytest
+
+from ghalla.devices.models import RecordFlag
 from tests.purchasing.records import (
     build_deletion_record,
     build_details,
@@ -80,6 +83,16 @@ def test_received_line_cannot_be_edited(device, product):
     purchase = receive_lines(device, line)
     device.push_records(build_edit_record(device, purchase["id"], [line | {"price": "9.00"}]))
     assert pull_lines_by_status(device) == {"received": [line]}
+
+
+@pytest.mark.parametrize(
+    ("price", "expected_codes"), [("9.00", ["purchase_conflict"]), ("2.00", [])]
+)
+def test_late_edit_is_flagged_if_it_differs(shop, device, product, price, expected_codes):
+    line = build_line(product, price="2.00")
+    purchase = receive_lines(device, line)
+    device.push_records(build_edit_record(device, purchase["id"], [line | {"price": price}]))
+    assert [flag.code for flag in shop.list_rows(RecordFlag)] == expected_codes
 
 
 def test_lines_that_arrive_after_the_receipt_form_one_new_draft(device, other_device, product):

@@ -810,6 +810,7 @@ def upgrade() -> None:
                 "excess_refund",
                 "duplicate_barcode",
                 "duplicate_plu",
+                "purchase_conflict",
                 name="flagcode",
                 native_enum=False,
                 length=32,
