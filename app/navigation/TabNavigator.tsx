@@ -74,7 +74,7 @@ function buildTabOptions(label: string, icon: IconName): BottomTabNavigationOpti
   return {
     tabBarAccessibilityLabel: label,
     tabBarLabel: ({ focused }) => (
-      <AppText variant={focused ? 'captionStrong' : 'caption'} color={getColor(focused)} numberOfLines={1}>
+      <AppText variant={focused ? 'captionStrong' : 'caption'} color={getColor(focused)} shrinksToFit>
         {label}
       </AppText>
     ),

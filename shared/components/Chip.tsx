@@ -31,7 +31,7 @@ export function Chip({ label, onPress, isSelected, icon, accessibilityLabel = la
       style={[layout.row, styles.chip, isSelected && styles.selected, style]}
     >
       {icon && <Icon name={icon} color={color} size={sizes.smallIcon} />}
-      <AppText variant={isSelected ? 'bodyStrong' : 'body'} color={color} numberOfLines={1} style={styles.label}>
+      <AppText variant={isSelected ? 'bodyStrong' : 'body'} color={color} shrinksToFit style={styles.label}>
         {label}
       </AppText>
     </Touchable>

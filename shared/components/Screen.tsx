@@ -22,6 +22,8 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Set to false when the content scrolls itself, as a FlashList does. The content then has no padding. */
   isScrollable?: boolean;
+  /** For a grid or two panels. Other content is a centred column on a tablet. */
+  isFullWidth?: boolean;
   children: ReactNode;
 }
 
@@ -34,6 +36,7 @@ export function Screen({
   background = 'background',
   footer,
   isScrollable = true,
+  isFullWidth = false,
   children,
 }: ScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -49,7 +52,7 @@ export function Screen({
           {children}
         </ScrollView>
       ) : (
-        <View style={layout.fill}>{children}</View>
+        <View style={[layout.fill, !isFullWidth && layout.contentColumn]}>{children}</View>
       )}
       <View style={[Boolean(footer) && styles.footerBackground, { paddingBottom: isTab ? 0 : insets.bottom }]}>
         {footer ? <View style={[layout.contentColumn, styles.footer]}>{footer}</View> : null}
@@ -65,7 +68,7 @@ function TitleBar({ title, actions, isTab }: Pick<ScreenProps, 'title' | 'action
   return (
     <View style={[layout.row, styles.titleBar, hasBackAction && styles.titleBarWithBack]}>
       {hasBackAction && <IconAction icon="arrow-left" label={t('common.back')} onPress={() => navigation.goBack()} />}
-      <AppText role={title ? 'heading' : undefined} variant="title" numberOfLines={1} style={layout.fill}>
+      <AppText role={title ? 'heading' : undefined} variant="title" shrinksToFit style={layout.fill}>
         {title}
       </AppText>
       {actions}

@@ -55,7 +55,13 @@ export function StarterSelection({ selectedItems, onChange, onContinue }: Starte
     />
   );
   return (
-    <Screen title={t('catalog.starter.title')} actions={selectAllAction} isScrollable={false} footer={footer}>
+    <Screen
+      title={t('catalog.starter.title')}
+      actions={selectAllAction}
+      isScrollable={false}
+      isFullWidth
+      footer={footer}
+    >
       <SearchHeader placeholder={t('catalog.searchByName')} query={query} onChangeQuery={changeQuery}>
         <CategoryFilter categories={STARTER_CATEGORIES} selectedId={categoryKey} onSelect={setCategoryKey} />
       </SearchHeader>

@@ -31,7 +31,7 @@ function markDownTomatoes(): void {
 test('search narrows the list', async () => {
   addProduct(device, { nameAr: 'خيار', nameEn: 'Cucumbers' });
   await openProductsTab();
-  await fillField('Search by name, PLU or barcode', 'الخيار');
+  await fillField('Search by name or code', 'الخيار');
   await waitFor(() => expect(screen.queryByLabelText(/^Price of Tomatoes/)).not.toBeOnTheScreen());
   expect(screen.getByLabelText(/^Price of Cucumbers/)).toBeOnTheScreen();
 });

@@ -36,6 +36,7 @@ export function QuickKeyOrderScreen(): ReactNode {
     <Screen
       title={t('catalog.order.title')}
       isScrollable={false}
+      isFullWidth
       footer={<AppButton label={t('catalog.order.save')} disabled={!draftKeys} onPress={save.run} />}
     >
       {quickKeys.length > 0 && (

@@ -13,8 +13,6 @@ import { colors, radius, sizes, spacing } from '@/shared/theme/tokens';
 import { formatMoney } from '@/shared/utils/money';
 import { formatQuantity } from '@/shared/utils/quantity';
 
-const MIN_NAME_SCALE = 0.75;
-
 export interface TileHandlers {
   onSelect: (product: Product) => void;
   onLongPress: (product: Product) => void;
@@ -39,7 +37,7 @@ export const ProductTile = memo(function ProductTile({ product, onSelect, onLong
       style={[styles.tile, cartQuantity > 0 && styles.inCart]}
     >
       <ProductImage product={product} size={sizes.touchTarget} />
-      <AppText variant="bodyStrong" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={MIN_NAME_SCALE}>
+      <AppText variant="bodyStrong" shrinksToFit>
         {name}
       </AppText>
       <AppText variant="caption" color="textSecondary" numberOfLines={1}>

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ProductImage } from '@/features/catalog/components/ProductImage';
 import type { Product } from '@/features/catalog/repositories/productRepository';
@@ -53,9 +53,9 @@ export function QuantitySheet({
   return (
     <>
       <Sheet onClose={onClose}>
-        <View style={layout.row}>
+        <View style={[layout.row, styles.heading]}>
           <ProductImage product={product} />
-          <View style={layout.fill}>
+          <View style={styles.name}>
             <AppText role="heading" variant="subtitle" numberOfLines={2}>
               {name}
             </AppText>
@@ -98,3 +98,9 @@ export function QuantitySheet({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long name or a large font moves the chips to a row of their own.
+  heading: { flexWrap: 'wrap' },
+  name: { flexGrow: 1, maxWidth: '80%' },
+});

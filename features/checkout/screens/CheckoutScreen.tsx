@@ -8,7 +8,7 @@ import { SaleSurface } from '../components/SaleSurface';
 export function CheckoutScreen(): ReactNode {
   // The header is part of the content, because on a tablet the cart panel runs beside it.
   return (
-    <Screen header={false} isScrollable={false}>
+    <Screen header={false} isScrollable={false} isFullWidth>
       <CheckoutPrerequisites>
         <SaleSurface />
       </CheckoutPrerequisites>

@@ -74,10 +74,7 @@ function CartPayment({ cart, initialMode }: { cart: Cart; initialMode: PaymentMo
       isScrollable={false}
       footer={footer}
     >
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[layout.contentColumn, layout.stack, styles.content]}
-      >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[layout.stack, styles.content]}>
         <View style={layout.centered}>
           <AppText variant={isCompact ? 'caption' : 'body'} color="textSecondary">
             {t('checkout.totalWithVat', { vat: formatMoney(vat) })}

@@ -10,7 +10,6 @@ import { ListRow } from '@/shared/components/ListRow';
 import { SummaryRow } from '@/shared/components/SummaryRow';
 import { useLanguage } from '@/shared/hooks/useLanguage';
 import { getPrimaryName } from '@/shared/locales/names';
-import { layout } from '@/shared/theme/layout';
 import { formatQuantity } from '@/shared/utils/quantity';
 
 import { sumVarianceCosts, type VarianceLine } from '../services/countVariance';
@@ -24,7 +23,6 @@ export function VarianceList({ lines, note }: { lines: VarianceLine[]; note?: st
   const { shortage, surplus, net } = sumVarianceCosts(lines);
   return (
     <FlashList
-      style={layout.contentColumn}
       data={lines}
       keyExtractor={line => line.productId}
       renderItem={({ item }) => <VarianceRow {...item} />}

@@ -47,7 +47,6 @@ export function CountsScreen({ navigation }: ScreenProps<'Counts'>): ReactNode {
       footer={<AppButton label={t(draft ? 'inventory.count.resume' : 'inventory.count.start')} onPress={start.run} />}
     >
       <FlashList
-        style={layout.contentColumn}
         data={counts}
         keyExtractor={count => count.id}
         renderItem={({ item }) => <CountHistoryRow count={item} />}

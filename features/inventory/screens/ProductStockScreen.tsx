@@ -60,7 +60,6 @@ export function ProductStockScreen({ navigation, route }: ScreenProps<'ProductSt
         />
       )}
       <FlashList
-        style={layout.contentColumn}
         data={moves}
         keyExtractor={move => move.key}
         renderItem={({ item }) => <MoveRow move={item} sellMode={product.sellMode} />}

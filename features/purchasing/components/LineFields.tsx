@@ -39,13 +39,7 @@ export function LineFields({ entry, onSelect }: LineFieldsProps): ReactNode {
         <AppText variant="caption" color="textSecondary" align="center" numberOfLines={1}>
           {labels[field]}
         </AppText>
-        <AppText
-          variant="title"
-          color={entry.typedTexts[field] ? 'text' : 'textSecondary'}
-          align="center"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <AppText variant="title" color={entry.typedTexts[field] ? 'text' : 'textSecondary'} align="center" shrinksToFit>
           {forceLeftToRight(text)}
         </AppText>
       </Touchable>

@@ -39,6 +39,7 @@ export function TodaysPricesScreen({ route, navigation }: ScreenProps<'TodaysPri
       actions={<PriceScopeMenu scope={scope} onChange={setScope} />}
       background="surface"
       isScrollable={false}
+      isFullWidth
     >
       <View style={[styles.content, isWide && styles.wideContent]}>
         <View style={layout.fill}>

@@ -8,7 +8,6 @@ import { Chip, ChipBar } from '@/shared/components/Chip';
 import { Notice } from '@/shared/components/Notice';
 import { Sheet } from '@/shared/components/Sheet';
 import { useServices } from '@/shared/context/useServices';
-import { layout } from '@/shared/theme/layout';
 import { spacing } from '@/shared/theme/tokens';
 
 import { formatDateRange } from '../services/formatting';
@@ -32,7 +31,7 @@ export function PeriodFilter({ period, onChange }: PeriodFilterProps): ReactNode
   const [isOpen, setIsOpen] = useState(false);
   const isCustom = typeof period === 'object';
   return (
-    <View style={layout.contentColumn}>
+    <View>
       <ChipBar>
         {PERIOD_PRESETS.map(preset => (
           <Chip

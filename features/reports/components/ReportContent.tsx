@@ -31,7 +31,7 @@ export function ReportContent<Report extends ReportHeader>({
   return (
     <QueryView query={query}>
       {report => (
-        <View style={[layout.fill, layout.contentColumn, styles.content, hasTopPadding && styles.topPadding]}>
+        <View style={[layout.fill, styles.content, hasTopPadding && styles.topPadding]}>
           <ReportNotices report={report} refreshError={query.error} />
           {children(report)}
         </View>

@@ -27,7 +27,7 @@ export function PastShiftsScreen(): ReactNode {
   const shifts = useClosedShifts(limit);
   return (
     <Screen title={t('shifts.past.title')} background="surface" isScrollable={false}>
-      <View style={[layout.fill, layout.contentColumn]}>
+      <View style={layout.fill}>
         <FlashList
           data={shifts}
           keyExtractor={shift => shift.id}

@@ -43,7 +43,7 @@ export function SalesHistoryScreen({ navigation }: ScreenProps<'SalesHistory'>):
   return (
     <Screen title={t('sales.history.title')} background="surface" isScrollable={false}>
       <SyncBanner />
-      <View style={[layout.fill, layout.contentColumn]}>
+      <View style={layout.fill}>
         <View style={[layout.stack, styles.search]}>
           <View style={layout.row}>
             <View style={layout.fill}>

@@ -51,7 +51,7 @@ export function AuditEntryCard({ entry, namesById }: AuditEntryCardProps): React
     entry.action === 'products_imported' ? t('common.itemCount', { count: Number(entry.subject) }) : entry.subject;
   const branchName = namesById.get(entry.branch_id);
   return (
-    <View accessible style={[layout.contentColumn, styles.item]}>
+    <View accessible style={styles.item}>
       <Card style={styles.card}>
         <View style={[layout.wrappingRow, styles.heading]}>
           <StatusBadge tone={ACTION_TONES[entry.action]} label={t(`settings.audit.actions.${entry.action}`)} />

@@ -13,7 +13,6 @@ import { Notice } from '@/shared/components/Notice';
 import { QueryStatus } from '@/shared/components/QueryView';
 import { Screen } from '@/shared/components/Screen';
 import { describeError } from '@/shared/locales/describeError';
-import { layout } from '@/shared/theme/layout';
 
 import { ACTION_TONES, AuditEntryCard } from '../components/AuditEntryCard';
 import { ChoiceChip } from '../components/ChoiceChip';
@@ -76,7 +75,7 @@ export function AuditLogScreen(): ReactNode {
   return (
     <Screen title={t('settings.menu.AuditLog')} isScrollable={false}>
       {query.data && query.error && <Notice isBanner tone="warning" text={describeError(t, query.error)} />}
-      <View style={layout.contentColumn}>
+      <View>
         <ChipBar>
           {renderFilter('action', actions)}
           {renderFilter('actor_id', members)}

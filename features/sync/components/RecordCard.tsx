@@ -19,7 +19,7 @@ interface RecordCardProps {
 
 export function RecordCard({ label, tone, time, subject, explanation, children }: RecordCardProps): ReactNode {
   return (
-    <View style={[layout.contentColumn, styles.item]}>
+    <View style={styles.item}>
       <Card>
         <View style={[layout.wrappingRow, styles.heading]}>
           <StatusBadge tone={tone} label={label} />

@@ -1,4 +1,5 @@
 import { type BilingualName, getPrimaryName } from '@/shared/locales/names';
+import { sizes } from '@/shared/theme/tokens';
 
 import type { AppPage } from '../support/AppPage';
 
@@ -14,7 +15,8 @@ export async function weighProduct(app: AppPage, product: BilingualName, weight:
 }
 
 export async function payExactCash(app: AppPage): Promise<void> {
-  await app.pressControl(app.t('checkout.pay'));
+  const isTablet = app.page.viewportSize()!.width >= sizes.wideLayout;
+  await app.pressControl(app.t(isTablet ? 'common.paymentMethods.cash' : 'checkout.pay'));
   await app.pressControl(app.t('common.confirm'));
 }
 
