@@ -1,6 +1,6 @@
 """The declarative base, column types and the per-request session."""
 
-from collections.abc import AsyncIterator, Callable, Iterator
+from collections.abc import AsyncIterator, Callable, Iterable, Iterator
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -11,13 +11,18 @@ from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
 from pydantic_core import to_json
 from sqlalchemy import (
+    ARRAY,
     JSON,
+    ColumnElement,
     DateTime,
     Engine,
     Enum,
     MetaData,
     Numeric,
+    SQLColumnExpression,
     Text,
+    Uuid,
+    any_,
     cast,
     column,
     create_engine,
@@ -80,6 +85,11 @@ def create_database_engine(database_url: str) -> Engine:
 
 def create_session_factory(engine: Engine) -> SessionFactory:
     return sessionmaker(engine, expire_on_commit=False)
+
+
+def match_ids(id_column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like id_column.in_(ids), with one parameter, so the SQL is the same for any number of ids."""
+    return id_column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def insert_rows(session: Session, model: type[Base], rows: list[dict[str, object]]) -> None:

@@ -1,6 +1,7 @@
 """The application factory. Entry points pass in everything that reaches another service."""
 
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -27,6 +28,8 @@ from ghalla.zatca.client import ZatcaClient
 from ghalla.zatca.router import router as zatca_router
 
 MAX_BODY_BYTES = 10 * 2**20
+GC_ALLOCATION_THRESHOLD = 100_000
+"""At the default of 700, the collector scans the objects of one push many times over."""
 
 ROUTERS = (
     health_router,
@@ -50,6 +53,7 @@ def create_app(
     sms_sender: SmsSender | None,
     zatca_client: ZatcaClient,
 ) -> FastAPI:
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     engine = create_database_engine(settings.database_url)
     change_listener = ChangeListener(settings.database_url)
 

@@ -4,8 +4,8 @@ import { and, count, eq, inArray, lt } from 'drizzle-orm';
 import type { DeviceRecord, RecordPayload, RecordType, Schemas } from '../api/types';
 import type { ServiceContext } from '../context/ServiceContext';
 import { encodeInstant, type Instant } from '../utils/dates';
-import { prepareInsert } from './prepareInsert';
 import type { Database } from './database';
+import { prepareInsert } from './prepareInsert';
 import { outbox } from './schema/sync';
 import { estimateServerTime } from './syncState';
 

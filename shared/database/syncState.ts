@@ -2,8 +2,8 @@ import { desc } from 'drizzle-orm';
 
 import type { ServiceContext } from '../context/ServiceContext';
 import type { Instant } from '../utils/dates';
-import { prepareQuery } from './prepareQuery';
 import type { Database } from './database';
+import { prepareQuery } from './prepareQuery';
 import { outbox, syncState } from './schema/sync';
 import { upsertRow } from './upsertRow';
 

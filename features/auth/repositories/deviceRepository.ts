@@ -1,6 +1,6 @@
 import type { Schemas } from '@/shared/api/types';
-import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import { devices, stores } from '@/shared/database/schema/stores';
 import { upsertRow } from '@/shared/database/upsertRow';
 import type { PlatformServices } from '@/shared/platform/PlatformServices';

@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Schemas } from '@/shared/api/types';
-import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import { members } from '@/shared/database/schema/stores';
 import { upsertRow } from '@/shared/database/upsertRow';
 

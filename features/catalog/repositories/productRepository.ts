@@ -3,9 +3,9 @@ import { and, eq, inArray, max, type SQL, sql } from 'drizzle-orm';
 import type { Database } from '@/shared/database/database';
 import { replaceRows } from '@/shared/database/replaceRows';
 import { RowCache } from '@/shared/database/RowCache';
-import { memoizeByIdentity } from '@/shared/utils/memoize';
 import { products } from '@/shared/database/schema/catalog';
 import { requireValue } from '@/shared/utils/errors';
+import { memoizeByIdentity } from '@/shared/utils/memoize';
 
 export type Product = typeof products.$inferSelect;
 

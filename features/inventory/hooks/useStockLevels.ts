@@ -4,8 +4,8 @@ import { useLiveQuery } from '@/shared/hooks/useLiveQuery';
 
 import {
   countLowStockProducts,
-  getStockLevel,
   getAllStockLevels,
+  getStockLevel,
   type StockLevel,
 } from '../repositories/stockRepository';
 

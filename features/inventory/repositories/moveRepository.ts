@@ -1,7 +1,7 @@
 import { and, desc, eq, gt, inArray, isNull, lt, lte, ne, or } from 'drizzle-orm';
 
-import { prepareInsert } from '@/shared/database/prepareInsert';
 import type { Database } from '@/shared/database/database';
+import { prepareInsert } from '@/shared/database/prepareInsert';
 import { localMoves } from '@/shared/database/schema/inventory';
 import { outbox } from '@/shared/database/schema/sync';
 import type { Instant } from '@/shared/utils/dates';

@@ -1,5 +1,5 @@
-import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import { replaceRows } from '@/shared/database/replaceRows';
 import { signingChains } from '@/shared/database/schema/invoicing';
 import { RuleError } from '@/shared/utils/errors';

@@ -1,7 +1,7 @@
 import { eq, isNotNull, isNull, sql } from 'drizzle-orm';
 
-import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import { carts } from '@/shared/database/schema/carts';
 import { upsertRow } from '@/shared/database/upsertRow';
 import type { Instant } from '@/shared/utils/dates';

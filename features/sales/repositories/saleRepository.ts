@@ -1,8 +1,8 @@
-import { eq, sum, sql } from 'drizzle-orm';
+import { eq, sql, sum } from 'drizzle-orm';
 
-import { prepareQuery } from '@/shared/database/prepareQuery';
-import { prepareInsert } from '@/shared/database/prepareInsert';
 import type { Database } from '@/shared/database/database';
+import { prepareInsert } from '@/shared/database/prepareInsert';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import { payments, saleLines, sales } from '@/shared/database/schema/sales';
 import { requireValue } from '@/shared/utils/errors';
 import type { Thousandths } from '@/shared/utils/quantity';

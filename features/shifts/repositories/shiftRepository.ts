@@ -1,7 +1,7 @@
 import { and, desc, eq, isNotNull, isNull } from 'drizzle-orm';
 
-import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import { type ShiftClosing, shifts } from '@/shared/database/schema/shifts';
 import type { Instant } from '@/shared/utils/dates';
 import { requireValue } from '@/shared/utils/errors';

@@ -2,8 +2,8 @@ import { desc, eq, sql } from 'drizzle-orm';
 
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
 import type { Schemas } from '@/shared/api/types';
-import { prepareQuery } from '@/shared/database/prepareQuery';
 import type { Database } from '@/shared/database/database';
+import { prepareQuery } from '@/shared/database/prepareQuery';
 import { branches, stores } from '@/shared/database/schema/stores';
 import { upsertRow } from '@/shared/database/upsertRow';
 import { requireValue } from '@/shared/utils/errors';

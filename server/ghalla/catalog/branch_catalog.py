@@ -3,9 +3,10 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, load_only
 
 from ghalla.catalog.models import BranchPrice, PriceScope, Product
+from ghalla.database import match_ids
 
 
 class BranchCatalog:
@@ -14,9 +15,13 @@ class BranchCatalog:
     def __init__(
         self, session: Session, store_id: UUID, branch_id: UUID, product_ids: set[UUID]
     ) -> None:
-        products = select(Product).where(Product.store_id == store_id, Product.id.in_(product_ids))
+        products = (
+            select(Product)
+            .options(load_only(Product.price, Product.price_updated_at, Product.is_archived))
+            .where(Product.store_id == store_id, match_ids(Product.id, product_ids))
+        )
         overrides = select(BranchPrice).where(
-            BranchPrice.branch_id == branch_id, BranchPrice.product_id.in_(product_ids)
+            BranchPrice.branch_id == branch_id, match_ids(BranchPrice.product_id, product_ids)
         )
         self.products_by_id = {row.id: row for row in session.scalars(products)}
         self._overrides = {(row.product_id, row.scope): row for row in session.scalars(overrides)}

@@ -9,6 +9,7 @@ from pydantic import Field
 from sqlalchemy import Select, select
 from sqlalchemy.orm import Session
 
+from ghalla.database import match_ids
 from ghalla.devices.models import Device, FlagCode, RecordFlag
 from ghalla.errors import ForbiddenError, NotFoundError
 from ghalla.schemas import Instant, Schema
@@ -64,7 +65,9 @@ class RecordContext:
     def find_rows(self, model: type[RowT], row_ids: set[UUID]) -> dict[UUID, RowT]:
         """Like find_row, in one query. While the result is held, find_row needs no query for it."""
         id_column = model.__table__.c.id
-        rows = self.session.execute(select(id_column, model).where(id_column.in_(row_ids))).all()
+        rows = self.session.execute(
+            select(id_column, model).where(match_ids(id_column, row_ids))
+        ).all()
         return {row_id: self.get_row(model, row_id) for row_id, _ in rows}
 
     def get_row(self, model: type[RowT], row_id: UUID) -> RowT:

@@ -12,7 +12,7 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
-from ghalla.database import insert_rows
+from ghalla.database import insert_rows, match_ids
 from ghalla.inventory.costing import Balance, Move, StockReceipt, apply_move
 from ghalla.inventory.models import MoveType, StockCountLine, StockLevel, StockMove, WasteReason
 from ghalla.money import ZERO, round_money
@@ -67,7 +67,7 @@ def _load_levels(
 ) -> dict[UUID, StockLevel]:
     """Return the level of each of product_ids, and add those that do not exist yet."""
     statement = select(StockLevel).where(
-        StockLevel.branch_id == branch_id, StockLevel.product_id.in_(product_ids)
+        StockLevel.branch_id == branch_id, match_ids(StockLevel.product_id, product_ids)
     )
     levels = {level.product_id: level for level in session.scalars(statement)}
     for product_id in product_ids - levels.keys():

@@ -7,7 +7,7 @@ from ghalla.inventory.ledger import MoveSource, NewMove, post_moves
 from ghalla.inventory.models import MoveType
 from ghalla.purchasing import purchases
 from ghalla.purchasing.drafts import edit_lines
-from ghalla.purchasing.models import Purchase, PurchaseStatus, Supplier
+from ghalla.purchasing.models import Purchase, PurchaseStatus
 from ghalla.purchasing.schemas import (
     PurchaseEditData,
     PurchaseLineData,

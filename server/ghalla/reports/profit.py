@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Any
 
-from sqlalchemy import ColumnElement, Subquery, func, or_, select
+from sqlalchemy import bindparam, func, or_, select
 from sqlalchemy.orm import Bundle
 
 from ghalla.clock import SAUDI_TIME_ZONE, get_current_time
@@ -24,31 +24,40 @@ WASTE_COST = sum_column(ProductRollup.waste_cost)
 COUNT_VARIANCE = sum_column(ProductRollup.count_variance)
 PROFIT = (REVENUE - COST_OF_GOODS - WASTE_COST + COUNT_VARIANCE).label("profit")
 PROFIT_SUMS = [REVENUE, COST_OF_GOODS, WASTE_COST, COUNT_VARIANCE, PROFIT]
-SUMS_BY_PRODUCT = (
+# Built once, because that takes longer than executing them. _build_parameters has the values.
+IS_IN_SCOPE = ProductRollup.branch_id.in_(bindparam("branch_ids")) & or_(
+    *(
+        (ProductRollup.granularity == granularity)
+        & ProductRollup.start_date.in_(bindparam(f"{granularity}_starts"))
+        for granularity in Granularity
+    )
+)
+ITEMS = (
     select(ProductRollup.product_id, *ITEM_SUMS, *PROFIT_SUMS)
+    .where(IS_IN_SCOPE)
     .group_by(ProductRollup.product_id)
     .having(or_(*(column != 0 for column in (*ITEM_SUMS, *PROFIT_SUMS))))
+    .subquery()
+)
+SELECT_ITEMS = select_with_product(ITEMS, bindparam("store_id"))
+TOTALS: Bundle[Any] = Bundle(
+    "totals", *(func.sum(ITEMS.c[name]).over().label(name) for name in ProfitTotals.model_fields)
+)
+SELECT_TOP_ITEMS = (
+    SELECT_ITEMS.add_columns(TOTALS)
+    .order_by(ITEMS.c.net_sales.desc(), ITEMS.c.product_id)
+    .limit(TOP_ITEM_COUNT)
 )
 
 
 def sum_profit(scope: ReportScope) -> ProfitTotals:
-    row = scope.session.execute(select(*PROFIT_SUMS).where(_match_rollups(scope))).one()
-    return ProfitTotals.model_validate(row)
+    rows = scope.session.execute(select(*PROFIT_SUMS).where(IS_IN_SCOPE), _build_parameters(scope))
+    return ProfitTotals.model_validate(rows.one())
 
 
 def summarize_products(scope: ReportScope) -> tuple[ProfitTotals, list[TopItem]]:
     """Return the totals of all products and the top items, from one scan of the rollups."""
-    items = _group_by_product(scope)
-    totals: Bundle[Any] = Bundle(
-        "totals",
-        *(func.sum(items.c[name]).over().label(name) for name in ProfitTotals.model_fields),
-    )
-    rows = scope.session.execute(
-        select_with_product(items, scope.store.id)
-        .add_columns(totals)
-        .order_by(items.c.net_sales.desc(), items.c.product_id)
-        .limit(TOP_ITEM_COUNT)
-    ).all()
+    rows = scope.session.execute(SELECT_TOP_ITEMS, _build_parameters(scope)).all()
     return (
         ProfitTotals.model_validate(rows[0].totals) if rows else _sum_products([]),
         [TopItem.model_validate(row) for row in rows if row.net_sales > 0],
@@ -56,12 +65,12 @@ def summarize_products(scope: ReportScope) -> tuple[ProfitTotals, list[TopItem]]
 
 
 def build_profit_report(scope: ReportScope) -> ProfitReport:
-    items = _group_by_product(scope)
     negative_ids = select(select_negative_levels(scope.branch_ids).c.product_id)
     rows = scope.session.execute(
-        select_with_product(items, scope.store.id)
-        .add_columns(items.c.product_id.in_(negative_ids).label("has_negative_stock"))
-        .order_by(items.c.profit.desc(), items.c.product_id)
+        SELECT_ITEMS.add_columns(
+            ITEMS.c.product_id.in_(negative_ids).label("has_negative_stock")
+        ).order_by(ITEMS.c.profit.desc(), ITEMS.c.product_id),
+        _build_parameters(scope),
     )
     products = [ProductProfit.model_validate(row) for row in rows]
     return ProfitReport(**scope.build_header(), totals=_sum_products(products), products=products)
@@ -76,11 +85,7 @@ def _sum_products(products: list[ProductProfit]) -> ProfitTotals:
     )
 
 
-def _group_by_product(scope: ReportScope) -> Subquery:
-    return SUMS_BY_PRODUCT.where(_match_rollups(scope)).subquery()
-
-
-def _match_rollups(scope: ReportScope) -> ColumnElement[bool]:
+def _build_parameters(scope: ReportScope) -> dict[str, object]:
     """Match the monthly rows of each month that scope covers, and the daily rows of other dates."""
     today = get_current_time().astimezone(SAUDI_TIME_ZONE).date()
     start_dates: dict[Granularity, set[date]] = {Granularity.DAY: set(), Granularity.MONTH: set()}
@@ -91,9 +96,8 @@ def _match_rollups(scope: ReportScope) -> ColumnElement[bool]:
             start_dates[Granularity.MONTH].add(month_start)
         else:
             start_dates[Granularity.DAY].add(day)
-    return ProductRollup.branch_id.in_(scope.branch_ids) & or_(
-        *(
-            (ProductRollup.granularity == granularity) & ProductRollup.start_date.in_(dates)
-            for granularity, dates in start_dates.items()
-        )
-    )
+    return {
+        "store_id": scope.store.id,
+        "branch_ids": scope.branch_ids,
+        **{f"{granularity}_starts": list(dates) for granularity, dates in start_dates.items()},
+    }

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Label, Select, Subquery, func, select
+from sqlalchemy import BindParameter, Label, Select, Subquery, func, select
 from sqlalchemy.orm import Bundle, InstrumentedAttribute
 
 from ghalla.catalog.models import Product, SellMode
@@ -16,7 +16,7 @@ def sum_column(column: InstrumentedAttribute[Any]) -> Label[Any]:
     return func.coalesce(func.sum(column), 0).label(column.key)
 
 
-def select_with_product(rows: Subquery, store_id: UUID) -> AnySelect:
+def select_with_product(rows: Subquery, store_id: UUID | BindParameter[UUID]) -> AnySelect:
     """Select rows with a ReportProduct for their product_id, which the store may lack."""
     product: Bundle[Any] = Bundle(
         "product",

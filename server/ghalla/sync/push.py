@@ -14,6 +14,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from ghalla.clock import get_current_time
+from ghalla.database import match_ids
 from ghalla.devices.models import Device, Enrollment, FlagCode
 from ghalla.devices.records import RecordContext, RecordHandler, RecordIdentity
 from ghalla.errors import ConflictError, ForbiddenError, GhallaError, InvalidInputError
@@ -63,7 +64,8 @@ class Batch:
 
     def _process_entries(self, entries: dict[UUID, Entry]) -> dict[UUID, RecordResult]:
         statement = select(ProcessedRecord).where(
-            ProcessedRecord.device_id == self._device.id, ProcessedRecord.id.in_(entries.keys())
+            ProcessedRecord.device_id == self._device.id,
+            match_ids(ProcessedRecord.id, entries.keys()),
         )
         processed = {row.id: row for row in self._session.scalars(statement)}
         results = {
