@@ -16,7 +16,7 @@ export function prepareInsert<Table extends SQLiteTable>(
   return function insertRow(database, row: Record<string, unknown>) {
     const parameters: Record<string, unknown> = {};
     for (const [key, column] of columns) {
-      const value = row[key] === undefined ? column.default : row[key];
+      const value: unknown = row[key] === undefined ? column.default : row[key];
       parameters[key] = value === undefined || value === null ? null : column.mapToDriverValue(value);
     }
     return getQuery(database).run(parameters).lastInsertRowId;
