@@ -16,10 +16,11 @@ def ingest_sales(run: RecordRun[SaleRecord]) -> None:
     """The number of SQL statements does not depend on the number of sales."""
     first_context, _ = run[0]
     session, device = first_context.session, first_context.device
-    stored = first_context.find_rows(Sale, {record.payload.id for _, record in run})
-    entries = [
-        (context, record.payload) for context, record in run if record.payload.id not in stored
-    ]
+    entries_by_id = {record.payload.id: (context, record.payload) for context, record in run}
+    if len(entries_by_id) < len(run):
+        raise ValueError("run repeats a sale id, so its records must be applied one by one")
+    stored_sales = first_context.find_rows(Sale, set(entries_by_id))
+    entries = [entry for sale_id, entry in entries_by_id.items() if sale_id not in stored_sales]
     references = load_references(first_context, [data for _, data in entries])
     product_ids = {line.product_id for _, data in entries for line in data.lines}
     with open_ledger(session, device.store_id, device.branch_id, product_ids) as ledger:

@@ -59,7 +59,8 @@ def test_missing_database_is_not_ready(monkeypatch, settings):
 
 def test_sign_in_is_logged_without_its_code_or_tokens(capsys):
     app = create_production_app()
-    with TestClient(app) as client:
+    # The other tests have used up the production limit of the default client address.
+    with TestClient(app, client=("production-test", 0)) as client:
         contact = client.post("/auth/request", json={"contact": "0555555502"}).json()["contact"]
         code = app.state.code_sender.sms_sender.codes_by_contact[contact]
         tokens = client.post("/auth/verify", json={"contact": contact, "code": code}).json()
