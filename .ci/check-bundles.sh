@@ -8,7 +8,7 @@ EXPO_PUBLIC_SERVER_URL=https://ghalla.example \
   npx expo export --platform android --platform ios --source-maps --output-dir "$output_directory"
 
 for platform in android ios; do
-  sources=$(node -p 'JSON.parse(fs.readFileSync(0)).sources.join("\n")' <"$output_directory"/_expo/static/js/$platform/*.map)
+  sources=$(node -p 'JSON.parse(fs.readFileSync(0)).sources.join("\n").replaceAll("\0", "")' <"$output_directory"/_expo/static/js/$platform/*.map)
   grep -q '^/app/App.tsx$' <<<"$sources"
   if grep -E '^/(dev|tests|benchmarks)/|^/node_modules/(react-native-web|sql\.js)/' <<<"$sources"; then
     echo "The $platform bundle contains the files above." >&2
