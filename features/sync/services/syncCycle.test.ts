@@ -134,3 +134,15 @@ test('a refused refresh signs the member out and keeps the unsynced sale', async
   expect(device.session.findLogin()).toBeUndefined();
   expect(countUnsyncedRecords(device.database, 'sale')).toBe(1);
 });
+
+test('a backlog drains over a connection that times out on a body over 100 kB', async () => {
+  const product = addProduct(device);
+  Array.from({ length: 20 }, () => sellProduct(device, product));
+  const sendRequest = device.platform.fetch;
+  device.platform.fetch = async (request, options) => {
+    if ((await request.clone().text()).length > 100_000) throw new TypeError('Timed out');
+    return sendRequest(request, options);
+  };
+  await Promise.allSettled(Array.from({ length: 5 }, () => runSyncCycle(device)));
+  expect(countUnsyncedRecords(device.database)).toBe(0);
+});

@@ -12,8 +12,10 @@ import { requireValue } from '@/shared/utils/errors';
 import { applyPullPage } from './applyPullPage';
 import { pruneHistory } from './pruneHistory';
 
-const PUSH_BATCH_SIZE = 50;
-/** Far below the server's limit on a body, and small enough to upload over a weak connection. */
+/** Batches start small and double, so that a connection too slow for a full one still makes progress in each cycle. */
+const INITIAL_BATCH_SIZE = 5;
+const MAX_BATCH_SIZE = 50;
+/** Far below the server's limit on a body. */
 const MAX_BATCH_CHARACTERS = 1_500_000;
 
 const lastCyclesByDatabase = new WeakMap<Database, Promise<void>>();
@@ -46,8 +48,8 @@ async function exchangeRecords(context: ServiceContext): Promise<void> {
 async function pushPendingRecords({ database, session }: ServiceContext, userId: string): Promise<void> {
   const api = session.createApi({ userId, timeoutMs: LONG_REQUEST_TIMEOUT_MS });
   await uploadPriorDecisions(database, api);
-  for (;;) {
-    const records = selectBatch(database);
+  for (let batchSize = INITIAL_BATCH_SIZE; ; batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE)) {
+    const records = selectBatch(database, batchSize);
     const epoch = findSyncState(database)?.epoch;
     // Without an epoch the device could not tell that a restore had undone its push, so it pulls first.
     if (records.length === 0 || !epoch) return;
@@ -68,10 +70,10 @@ async function pushPendingRecords({ database, session }: ServiceContext, userId:
 }
 
 /** The first record is included whatever its size. */
-function selectBatch(database: Database): DeviceRecord[] {
+function selectBatch(database: Database, batchSize: number): DeviceRecord[] {
   const batch: DeviceRecord[] = [];
   let characterCount = 0;
-  for (const record of listPendingRecords(database, PUSH_BATCH_SIZE)) {
+  for (const record of listPendingRecords(database, batchSize)) {
     characterCount += JSON.stringify(record).length;
     if (characterCount > MAX_BATCH_CHARACTERS && batch.length > 0) break;
     batch.push(record);
