@@ -15,7 +15,7 @@ export function findSyncState(database: Database): SyncState | undefined {
   return getSyncStateQuery(database).get();
 }
 
-export function saveSyncState(database: Database, state: SyncState): void {
+export function saveSyncState(database: Database, state: Omit<typeof syncState.$inferInsert, 'id'>): void {
   upsertRow(database, syncState, { ...state, id: 1 });
 }
 

@@ -18,8 +18,9 @@ export function applyPullPage(context: ServiceContext, page: PullPage): void {
   const pulledAt = platform.clock.getTime();
   runTransaction(database, () => {
     // A new epoch means that the server was restored from a backup, and may lack what it had acknowledged.
-    const previousEpoch = findSyncState(database)?.epoch ?? page.epoch;
-    if (previousEpoch !== page.epoch) {
+    const previousState = findSyncState(database);
+    const isNewEpoch = previousState !== undefined && previousState.epoch !== page.epoch;
+    if (isNewEpoch) {
       requeueRecords(database, 'acknowledged');
       markDecisionsForUpload(database);
     }
@@ -28,6 +29,7 @@ export function applyPullPage(context: ServiceContext, page: PullPage): void {
       epoch: page.epoch,
       clockOffsetMs: decodeInstant(page.server_time) - pulledAt,
       pulledAt,
+      isReplaying: isNewEpoch || previousState?.isReplaying,
     });
     applyStoreChanges(context, page);
     applyCatalogChanges(context, page);

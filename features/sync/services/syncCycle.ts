@@ -5,7 +5,7 @@ import type { DeviceRecord } from '@/shared/api/types';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { type Database, runTransaction } from '@/shared/database/database';
 import { listPendingRecords, saveRecordResult } from '@/shared/database/outbox';
-import { findSyncState } from '@/shared/database/syncState';
+import { findSyncState, saveSyncState } from '@/shared/database/syncState';
 import { decodeInstant } from '@/shared/utils/dates';
 import { requireValue } from '@/shared/utils/errors';
 
@@ -52,7 +52,8 @@ async function pushPendingRecords({ database, session }: ServiceContext, userId:
     const records = selectBatch(database, batchSize);
     const epoch = findSyncState(database)?.epoch;
     // Without an epoch the device could not tell that a restore had undone its push, so it pulls first.
-    if (records.length === 0 || !epoch) return;
+    if (!epoch) return;
+    if (records.length === 0) return finishReplay(database);
     try {
       const { results, server_time } = await readData(api.POST('/sync/push', { body: { epoch, records } }));
       runTransaction(database, () => {
@@ -67,6 +68,15 @@ async function pushPendingRecords({ database, session }: ServiceContext, userId:
       throw error;
     }
   }
+}
+
+/**
+ * A pull skips a row that has a pending record, and the server does not send it again for a replayed record that its
+ * backup already held. So the pull after a replay starts from the beginning.
+ */
+function finishReplay(database: Database): void {
+  const state = findSyncState(database);
+  if (state?.isReplaying) saveSyncState(database, { ...state, cursor: `${state.epoch}:0`, isReplaying: false });
 }
 
 /** The first record is included whatever its size. */

@@ -354,5 +354,6 @@ CREATE TABLE `sync_state` (
 	`cursor` text NOT NULL,
 	`epoch` text NOT NULL,
 	`clock_offset_ms` integer NOT NULL,
-	`pulled_at` integer NOT NULL
+	`pulled_at` integer NOT NULL,
+	`is_replaying` integer DEFAULT false NOT NULL
 );

@@ -31,4 +31,6 @@ export const syncState = sqliteTable('sync_state', {
   /** Server time minus device time. */
   clockOffsetMs: integer().notNull(),
   pulledAt: integer().notNull(),
+  /** From the first page of a new epoch until the records that it requeued have been pushed. */
+  isReplaying: integer({ mode: 'boolean' }).notNull().default(false),
 });
