@@ -3,6 +3,7 @@ import { getStockLevel } from '@/features/inventory/repositories/stockRepository
 import { applyPullPage } from '@/features/sync/services/applyPullPage';
 import { runSyncCycle } from '@/features/sync/services/syncCycle';
 import { readData } from '@/shared/api/client';
+import { findSyncState, saveSyncState } from '@/shared/database/syncState';
 import { DAY_MS, HOUR_MS } from '@/shared/utils/dates';
 import { createOnlineDevice, type OnlineDevice } from '@/tests/helpers/onlineDevice';
 import { addDraft, addSupplier, buildLine, buyProduct } from '@/tests/helpers/purchasing';
@@ -128,4 +129,17 @@ test("the buying list includes another device's sales and keeps them offline", a
   setOnline(buyer.platform, false);
   await refreshSalesRates(buyer);
   expect(buildBuyingList(buyer.database, 1)).toMatchObject([{ quantity: 5000 }]);
+});
+
+test('a reversal reaches a device that replays the receipt to a restored server', async () => {
+  const { id } = await addSharedDraft();
+  receivePurchase(buyer, buyer.actor, id);
+  await syncDevices();
+  reversePurchase(shop, shop.actor, id);
+  await runSyncCycle(shop);
+  // To the buyer's device, this is a restore from a backup that holds both records.
+  const epoch = buyer.platform.crypto.generateId();
+  saveSyncState(buyer.database, { ...findSyncState(buyer.database)!, epoch, cursor: `${epoch}:1` });
+  await runSyncCycle(buyer);
+  expect(getPurchase(buyer.database, id).status).toBe('reversed');
 });
