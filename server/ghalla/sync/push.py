@@ -25,6 +25,7 @@ from ghalla.sync.failures import build_failure, is_transient
 from ghalla.sync.models import ProcessedRecord
 from ghalla.sync.registry import HANDLERS_BY_TYPE
 from ghalla.sync.schemas import PushRequest, PushResponse, RecordResult
+from ghalla.zatca.prior_decisions import end_queue_hold
 
 logger = structlog.get_logger()
 
@@ -33,6 +34,7 @@ def push_records(session: Session, device: Device, request: PushRequest) -> Push
     store_version = lock_store(session, device.store_id)
     if request.epoch not in (None, store_version.epoch):
         raise ConflictError("epoch_changed", f"epoch={request.epoch} precedes a restore")
+    end_queue_hold(session, device)
     results = Batch(session, device).process_records(request.records)
     update_rollups(session, device.store_id)
     return PushResponse(results=results, server_time=get_current_time())

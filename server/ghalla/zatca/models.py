@@ -56,6 +56,8 @@ class Csid(StoreRow):
     last_gap_invoice_number: Mapped[str | None]
     next_report_at: Mapped[datetime | None] = mapped_column(index=True)
     """When a worker may claim the queue. None while it holds nothing to send."""
+    held_until: Mapped[datetime | None]
+    """Set by a restore, and cleared by the device's next push."""
     failure_count: Mapped[int] = mapped_column(default=0)
     """Consecutive attempts that ended without a decision."""
 

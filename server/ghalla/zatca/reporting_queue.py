@@ -36,7 +36,7 @@ def claim_queue(session: Session) -> Csid | None:
     now = get_current_time()
     csid = session.scalar(
         select(Csid)
-        .where(Csid.next_report_at <= now)
+        .where(Csid.next_report_at <= now, Csid.held_until.is_(None) | (Csid.held_until <= now))
         .order_by(Csid.next_report_at)
         .limit(1)
         .with_for_update(skip_locked=True, key_share=True)

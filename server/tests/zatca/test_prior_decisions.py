@@ -2,7 +2,9 @@
 
 import pytest
 
+from ghalla.operations.restore import start_new_epoch
 from tests.zatca.support import (
+    advance_clock,
     build_unpushed_sale,
     fetch_document,
     get_document_id,
@@ -40,5 +42,24 @@ def test_decision_from_another_device_is_ignored(worker, zatca, shop, device):
 def test_document_replayed_with_its_replacement_is_not_sent(worker, zatca, device):
     sale = make_sale(device)
     replace_document(device, sale)
+    report_due_documents(worker)
+    assert zatca.sent_numbers == [sale["invoice_number"]]
+
+
+@pytest.mark.parametrize(("day_count", "expected_count"), [(6, 0), (8, 1)])
+def test_restored_document_waits_a_week_for_its_device(
+    worker, zatca, device, settings, time_machine, day_count, expected_count
+):
+    make_sale(device)
+    start_new_epoch(settings.database_url)
+    advance_clock(time_machine, days=day_count)
+    report_due_documents(worker)
+    assert len(zatca.sent_numbers) == expected_count
+
+
+def test_restored_document_is_sent_once_its_device_has_pushed(worker, zatca, device, settings):
+    sale = make_sale(device)
+    start_new_epoch(settings.database_url)
+    device.open_shift()
     report_due_documents(worker)
     assert zatca.sent_numbers == [sale["invoice_number"]]

@@ -695,6 +695,7 @@ def upgrade() -> None:
         sa.Column("gap_count", sa.BigInteger(), nullable=False),
         sa.Column("last_gap_invoice_number", sa.Text(), nullable=True),
         sa.Column("next_report_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("held_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("failure_count", sa.Integer(), nullable=False),
         sa.Column("store_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["device_id"], ["devices.id"], name=op.f("fk_csids_device_id")),
