@@ -14,7 +14,7 @@ import { pruneHistory } from './pruneHistory';
 
 /** Batches start small and double, so that a connection too slow for a full one still makes progress in each cycle. */
 const INITIAL_BATCH_SIZE = 5;
-const MAX_BATCH_SIZE = 50;
+const MAX_BATCH_SIZE = 100;
 /** Far below the server's limit on a body. */
 const MAX_BATCH_CHARACTERS = 1_500_000;
 
