@@ -1,5 +1,6 @@
 """Row operations that the draft and receipt handlers share."""
 
+from operator import attrgetter
 from uuid import UUID
 
 from ghalla.devices.models import FlagCode
@@ -88,10 +89,6 @@ def flag_conflicting_lines(
     context: RecordContext, received: Purchase, lines: list[PurchaseLineData]
 ) -> None:
     """Tell a manager if lines, which arrived too late to count, differ from the received ones."""
-    received_values = {
-        (line.id, line.quantity, line.carton_count, line.price) for line in received.lines
-    }
-    if {
-        (line.id, line.quantity, line.carton_count, line.price) for line in lines
-    } - received_values:
+    get_values = attrgetter("id", "quantity", "carton_count", "price")
+    if set(map(get_values, lines)) - set(map(get_values, received.lines)):
         context.add_flag(FlagCode.PURCHASE_CONFLICT, describe_purchase(context, received))

@@ -1,10 +1,8 @@
 """Storage of ZATCA credentials. API secrets are encrypted at rest and never leave the server."""
 
-import base64
-import hmac
 from uuid import UUID
 
-from cryptography.fernet import Fernet, InvalidToken
+from cryptography.fernet import InvalidToken
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -12,6 +10,8 @@ from ghalla.config import Settings
 from ghalla.devices.models import Device
 from ghalla.zatca.client import Credentials, ZatcaRefusedError
 from ghalla.zatca.models import Csid, CsidType
+
+KEY_PURPOSE = b"zatca-secrets"
 
 
 def find_latest_csid(session: Session, device_id: UUID, **filters: object) -> Csid | None:
@@ -27,21 +27,16 @@ def encrypt_credentials(
         device_id=device.id,
         type=csid_type,
         certificate=credentials.certificate,
-        encrypted_secret=_create_cipher(settings).encrypt(credentials.secret.encode()),
+        encrypted_secret=settings.create_cipher(KEY_PURPOSE).encrypt(credentials.secret.encode()),
         request_id=credentials.request_id,
     )
 
 
 def decrypt_credentials(settings: Settings, csid: Csid) -> Credentials:
     try:
-        secret = _create_cipher(settings).decrypt(csid.encrypted_secret).decode()
+        secret = settings.create_cipher(KEY_PURPOSE).decrypt(csid.encrypted_secret).decode()
     except InvalidToken:
         # The remedy is that of revoked credentials: the device obtains new ones.
         message = f"csid_id={csid.id} was encrypted under another secret_key"
         raise ZatcaRefusedError("invalid_credentials", message) from None
     return Credentials(csid.certificate, secret, csid.request_id)
-
-
-def _create_cipher(settings: Settings) -> Fernet:
-    key = hmac.digest(settings.secret_key.get_secret_value().encode(), b"zatca-secrets", "sha256")
-    return Fernet(base64.urlsafe_b64encode(key))
