@@ -6,6 +6,7 @@ import type { ServiceContext } from '../context/ServiceContext';
 import { encodeInstant, type Instant } from '../utils/dates';
 import type { Database } from './database';
 import { prepareInsert } from './prepareInsert';
+import { documents } from './schema/invoicing';
 import { outbox } from './schema/sync';
 import { estimateServerTime } from './syncState';
 
@@ -22,31 +23,54 @@ export interface AppendedRecord {
   occurredAt: Instant;
 }
 
+type SignedRecordType = Extract<DeviceRecord, { payload: { xml: string } }>['type'];
+type StoredPayload<Type extends RecordType> = Omit<RecordPayload<Type>, 'xml'>;
+
 const insertRecord = prepareInsert(outbox);
 
-export function appendRecord<Type extends RecordType>(
+export function appendRecord<Type extends Exclude<RecordType, SignedRecordType>>(
   context: ServiceContext,
-  { actorId, approvedBy }: Actor,
+  actor: Actor,
   type: Type,
   payload: RecordPayload<Type>
 ): AppendedRecord {
+  return appendRow(context, actor, { type, payload });
+}
+
+/** Refers to the stored document instead of copying its XML, which is most of a sale's size. */
+export function appendSignedRecord<Type extends SignedRecordType>(
+  context: ServiceContext,
+  actor: Actor,
+  type: Type,
+  documentId: string,
+  payload: StoredPayload<Type>
+): AppendedRecord {
+  return appendRow(context, actor, { type, payload, documentId });
+}
+
+function appendRow(
+  context: ServiceContext,
+  { actorId, approvedBy }: Actor,
+  content: Pick<typeof outbox.$inferInsert, 'type' | 'payload' | 'documentId'>
+): AppendedRecord {
   const occurredAt = estimateServerTime(context);
   const id = context.platform.crypto.generateId();
-  const sequenceNumber = insertRecord(context.database, { id, type, actorId, approvedBy, occurredAt, payload });
+  const sequenceNumber = insertRecord(context.database, { id, actorId, approvedBy, occurredAt, ...content });
   context.events.emit('syncRequested');
   return { sequenceNumber, occurredAt };
 }
 
 export function listPendingRecords(database: Database, limit: number): DeviceRecord[] {
   const rows = database
-    .select()
+    .select({ row: outbox, xml: documents.xml })
     .from(outbox)
+    .leftJoin(documents, eq(documents.id, outbox.documentId))
     .where(eq(outbox.status, 'pending'))
     .orderBy(outbox.sequenceNumber)
     .limit(limit)
     .all();
   return rows.map(
-    row =>
+    ({ row, xml }) =>
       ({
         id: row.id,
         sequence_number: row.sequenceNumber,
@@ -54,19 +78,19 @@ export function listPendingRecords(database: Database, limit: number): DeviceRec
         actor_id: row.actorId,
         approved_by: row.approvedBy,
         occurred_at: encodeInstant(row.occurredAt),
-        payload: row.payload,
+        payload: xml === null ? row.payload : { ...row.payload, xml },
       }) as DeviceRecord
   );
 }
 
-export function listPendingPayloads<Type extends RecordType>(database: Database, type: Type): RecordPayload<Type>[] {
+export function listPendingPayloads<Type extends RecordType>(database: Database, type: Type): StoredPayload<Type>[] {
   const rows = database
     .select({ payload: outbox.payload })
     .from(outbox)
     .where(and(eq(outbox.status, 'pending'), eq(outbox.type, type)))
     .orderBy(outbox.sequenceNumber)
     .all();
-  return rows.map(row => row.payload as RecordPayload<Type>);
+  return rows.map(row => row.payload as StoredPayload<Type>);
 }
 
 /** Counts the pending and failed records of `types`, or of every type. */

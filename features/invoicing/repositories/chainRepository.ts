@@ -1,12 +1,23 @@
+import { sql } from 'drizzle-orm';
+
 import type { Database } from '@/shared/database/database';
 import { prepareQuery } from '@/shared/database/prepareQuery';
-import { replaceRows } from '@/shared/database/replaceRows';
 import { signingChains } from '@/shared/database/schema/invoicing';
 import { RuleError } from '@/shared/utils/errors';
 
 export type SigningChain = typeof signingChains.$inferSelect;
 
 const getChainQuery = prepareQuery(database => database.select().from(signingChains));
+const getSerialUpdate = prepareQuery(database =>
+  database.update(signingChains).set({ lastInvoiceSerial: sql`${sql.placeholder('serial')}` })
+);
+const getChainEndUpdate = prepareQuery(database =>
+  database.update(signingChains).set({
+    lastIcv: sql`${sql.placeholder('lastIcv')}`,
+    lastInvoiceHash: sql`${sql.placeholder('lastInvoiceHash')}`,
+    latestSigningTime: sql`${sql.placeholder('latestSigningTime')}`,
+  })
+);
 
 export function findChain(database: Database): SigningChain | undefined {
   return getChainQuery(database).get();
@@ -26,7 +37,13 @@ export function replaceChain(
   database.insert(signingChains).values(chain).onConflictDoUpdate({ target: signingChains.deviceId, set: chain }).run();
 }
 
-export function updateChain(database: Database, change: Partial<SigningChain>): void {
-  const chain = findChain(database);
-  if (chain) replaceRows(database, signingChains, [{ ...chain, ...change }]);
+export function saveInvoiceSerial(database: Database, serial: number): void {
+  getSerialUpdate(database).run({ serial });
+}
+
+export function saveChainEnd(
+  database: Database,
+  end: Pick<SigningChain, 'lastIcv' | 'lastInvoiceHash' | 'latestSigningTime'>
+): void {
+  getChainEndUpdate(database).run(end);
 }

@@ -5,7 +5,7 @@ import { type Actor, appendRecord } from '@/shared/database/outbox';
 import { findSyncState } from '@/shared/database/syncState';
 import { formatSaudiTimestamp, type Instant, MINUTE_MS } from '@/shared/utils/dates';
 
-import { findChain, updateChain } from '../repositories/chainRepository';
+import { findChain, saveChainEnd } from '../repositories/chainRepository';
 import {
   type ClockWarning,
   deleteClockWarning,
@@ -44,7 +44,8 @@ export function confirmClock(context: ServiceContext, actor: Actor): void {
 /** Without this, one document signed with a future date would keep a corrected clock suspect until that date. */
 export function resetLatestSigningTime({ database, platform }: ServiceContext): void {
   const now = platform.clock.getTime();
-  if (now < (findChain(database)?.latestSigningTime ?? now)) updateChain(database, { latestSigningTime: now });
+  const chain = findChain(database);
+  if (chain && now < chain.latestSigningTime) saveChainEnd(database, { ...chain, latestSigningTime: now });
 }
 
 function findClockDeviation({ database, platform }: ServiceContext): ClockDeviation | undefined {

@@ -5,7 +5,7 @@ import type { Database } from '@/shared/database/database';
 import { estimateServerTime } from '@/shared/database/syncState';
 import { RuleError } from '@/shared/utils/errors';
 
-import { getChain, updateChain } from '../repositories/chainRepository';
+import { getChain, saveChainEnd, saveInvoiceSerial } from '../repositories/chainRepository';
 import { insertDocument } from '../repositories/documentRepository';
 import type { InvoiceContent } from './invoiceContent';
 import { getCurrentSeller } from './seller';
@@ -19,7 +19,7 @@ export function allocateInvoiceNumber(database: Database): string {
   if (device.retiredAt !== null)
     throw new RuleError('auth.serverErrors.device_retired', `deviceId=${device.id} is retired`);
   const serial = getChain(database).lastInvoiceSerial + 1;
-  updateChain(database, { lastInvoiceSerial: serial });
+  saveInvoiceSerial(database, serial);
   return formatInvoiceNumber(device.invoicePrefix, serial);
 }
 
@@ -27,7 +27,7 @@ export function formatInvoiceNumber(prefix: string, serial: number): string {
   return `${prefix}-${String(serial).padStart(MIN_SERIAL_DIGITS, '0')}`;
 }
 
-/** Signs `content` at the end of the chain with the current seller data, stores it, and returns its XML. */
+/** Signs `content` at the end of the chain with the current seller data, stores it, and returns its id. */
 export function issueDocument(
   context: ServiceContext,
   saleId: string,
@@ -53,10 +53,10 @@ export function issueDocument(
     seller,
     ...signed,
   });
-  updateChain(database, {
+  saveChainEnd(database, {
     lastIcv: position.icv,
     lastInvoiceHash: signed.invoiceHash,
     latestSigningTime: Math.max(chain.latestSigningTime, signedAt),
   });
-  return signed.xml;
+  return position.documentId;
 }

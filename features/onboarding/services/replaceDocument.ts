@@ -11,7 +11,7 @@ import { findSale } from '@/features/sales/repositories/saleRepository';
 import { buildInvoiceContent } from '@/features/sales/services/saleInvoiceContent';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { type Database, runTransaction } from '@/shared/database/database';
-import { type Actor, appendRecord } from '@/shared/database/outbox';
+import { type Actor, appendSignedRecord } from '@/shared/database/outbox';
 import { requireValue } from '@/shared/utils/errors';
 import { logger } from '@/shared/utils/logger';
 
@@ -28,17 +28,16 @@ export function replaceDocument(context: ServiceContext, actor: Actor, saleId: s
   runTransaction(database, () => {
     const rejected = getLatestDocument(database, saleId);
     if (rejected.zatcaState !== 'rejected') return;
-    const xml = issueDocument(context, saleId, {
+    const documentId = issueDocument(context, saleId, {
       ...buildInvoiceContent(database, saleId),
       issuedAt: rejected.effectiveAt,
       lines: listRenamedLines(database, saleId),
     });
     markDocumentReplaced(database, rejected.id);
-    appendRecord(context, actor, 'replacement', {
+    appendSignedRecord(context, actor, 'replacement', documentId, {
       sale_id: saleId,
       rejected_document_id: rejected.id,
       invoice_number: rejected.invoiceNumber,
-      xml,
     });
   });
 }

@@ -25,6 +25,7 @@ import type { RefundableSale } from '../services/refundableSale';
 import { computeRefund, getReturnableQuantity } from '../services/refundAmounts';
 import { buildRefundRequest, listRefundMethods, refundFormSchema, type RefundFormValues } from '../services/refundForm';
 import type { RefundRequest } from '../services/refundSale';
+import { generateSaleId } from '../services/saleId';
 import { RefundFields } from './RefundFields';
 import { ReturnLines } from './ReturnLines';
 
@@ -43,7 +44,7 @@ export function RefundForm({ initialSale, isVoid, submitRefund }: RefundFormProp
   const shift = useOpenShift();
   // The refund itself changes the returned quantities, which would invalidate the selection still on screen.
   const [sale] = useState(initialSale);
-  const [creditNoteId] = useState(() => platform.crypto.generateId());
+  const [creditNoteId] = useState(() => generateSaleId(platform));
   const [quantities, setQuantities] = useState<Thousandths[]>([]);
   const [isIssued, setIsIssued] = useState(false);
   const methods = listRefundMethods(sale, isVoid);

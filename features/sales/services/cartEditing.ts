@@ -9,6 +9,7 @@ import { type Cart, deleteCart, findActiveCart, saveCart } from '../repositories
 import { type LineQuantity, replaceLines, reviseLine } from './cartLines';
 import { checkCart } from './cartRules';
 import { computeCartTotals, computeRoundDown, getEnteredDiscount } from './cartTotals';
+import { generateSaleId } from './saleId';
 
 /** Units of one product at one price share a line. Each weighing is a line of its own. */
 export function addToCart(
@@ -79,7 +80,7 @@ export function removeCartLine(context: ServiceContext, lineId: string): () => v
  * Validates before it saves, so a refused edit leaves the cart as it was.
  */
 export function editCart({ database, platform }: ServiceContext, getChange: (cart: Cart) => Partial<Cart>): Cart {
-  const stored = findActiveCart(database) ?? createEmptyCart(platform.crypto.generateId());
+  const stored = findActiveCart(database) ?? createEmptyCart(generateSaleId(platform));
   const unrounded = { ...stored, discount: getEnteredDiscount(stored), roundingDiscount: 0 };
   const edited = { ...unrounded, approvedBy: null, ...getChange(unrounded) };
   if (edited.lines.length === 0) {

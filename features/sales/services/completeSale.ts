@@ -3,7 +3,7 @@ import { allocateInvoiceNumber, issueDocument } from '@/features/invoicing/servi
 import { getUsableShift } from '@/features/shifts/services/shiftAccess';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { runTransaction } from '@/shared/database/database';
-import { appendRecord } from '@/shared/database/outbox';
+import { appendSignedRecord } from '@/shared/database/outbox';
 import { sumBy } from '@/shared/utils/decimal';
 import { requireValue, RuleError } from '@/shared/utils/errors';
 import type { Halalas } from '@/shared/utils/money';
@@ -45,8 +45,8 @@ export function completeSale(context: ServiceContext, { cartId, cashierId, payme
       payments,
       ...totals,
     };
-    const xml = issueDocument(context, sale.id, convertToInvoiceContent(sale));
-    const record = appendRecord(context, actor, 'sale', encodeSale(sale, xml));
+    const documentId = issueDocument(context, sale.id, convertToInvoiceContent(sale));
+    const record = appendSignedRecord(context, actor, 'sale', documentId, encodeSale(sale));
     insertSale(database, { ...sale, sequenceNumber: record.sequenceNumber });
     applyLocalMoves(
       context,

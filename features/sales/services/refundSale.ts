@@ -5,7 +5,7 @@ import { getUsableShift } from '@/features/shifts/services/shiftAccess';
 import type { Schemas } from '@/shared/api/types';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
 import { type Database, runTransaction } from '@/shared/database/database';
-import { type Actor, appendRecord } from '@/shared/database/outbox';
+import { type Actor, appendSignedRecord } from '@/shared/database/outbox';
 import { hasRole } from '@/shared/session/roles';
 import { RuleError } from '@/shared/utils/errors';
 import type { Halalas } from '@/shared/utils/money';
@@ -65,9 +65,9 @@ export function issueCreditNote(
       payments: buildRefundPayments(original, request.method, amounts.total),
       ...amounts,
     };
-    const xml = issueDocument(context, note.id, convertToInvoiceContent(note));
-    const record = appendRecord(context, actor, 'credit_note', {
-      ...encodeSale(note, xml),
+    const documentId = issueDocument(context, note.id, convertToInvoiceContent(note));
+    const record = appendSignedRecord(context, actor, 'credit_note', documentId, {
+      ...encodeSale(note),
       lines: note.lines.map(line => ({ ...encodeSaleLine(line), original_line_index: line.originalLineIndex })),
       original_sale_id: original.id,
       is_void: isVoid,

@@ -4,7 +4,7 @@ import { decodeQuantity, encodeQuantity } from '@/shared/utils/quantity';
 
 import type { NewSale, NewSaleLine } from '../repositories/saleRepository';
 
-export function encodeSale(sale: Omit<NewSale, 'sequenceNumber'>, xml: string): Schemas['SaleData'] {
+export function encodeSale(sale: Omit<NewSale, 'sequenceNumber'>): Omit<Schemas['SaleData'], 'xml'> {
   return {
     id: sale.id,
     shift_id: sale.shiftId,
@@ -17,7 +17,6 @@ export function encodeSale(sale: Omit<NewSale, 'sequenceNumber'>, xml: string): 
       tendered: payment.tendered === null ? null : encodeMoney(payment.tendered),
       card_reference: payment.cardReference,
     })),
-    xml,
   };
 }
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { eq } from 'drizzle-orm';
 
 import { createOfflineDevice } from '@/dev/standIns/offlineDevice';
-import type { RecordPayload, RecordType } from '@/shared/api/types';
+import type { RecordType } from '@/shared/api/types';
 import { listPendingPayloads } from '@/shared/database/outbox';
 import { outbox } from '@/shared/database/schema/sync';
 import { openMoreEntry } from '@/tests/helpers/accountScreens';
@@ -12,7 +12,7 @@ import { addProduct, sellProduct } from '@/tests/helpers/selling';
 
 import { runSyncCycle } from '../services/syncCycle';
 
-type CorruptRecord = (payload: RecordPayload<'sale'>) => Partial<typeof outbox.$inferInsert>;
+type CorruptRecord = (payload: object) => Partial<typeof outbox.$inferInsert>;
 
 const setUnknownType: CorruptRecord = () => ({ type: 'gift_card' as RecordType });
 
@@ -68,7 +68,7 @@ test.each<[string, CorruptRecord, RegExp]>([
   ['an unknown type', setUnknownType, /does not know this kind/],
   [
     'an XML entity',
-    payload => ({ payload: { ...payload, xml: '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>' } }),
+    payload => ({ documentId: null, payload: { ...payload, xml: '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>' } }),
     /e-invoice is damaged/,
   ],
 ])('a record with %s fails alone and is shown to a manager', async (_defect, corruptRecord, expectedReason) => {

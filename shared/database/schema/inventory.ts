@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { Schemas } from '@/shared/api/types';
@@ -33,7 +34,11 @@ export const stockLevels = sqliteTable(
     /** Whether the current crossing of the reorder level has raised its alert. */
     isAlerted: integer({ mode: 'boolean' }).notNull().default(false),
   },
-  table => [index('stock_levels_pending').on(table.hasPendingMoves)]
+  table => [
+    index('stock_levels_pending')
+      .on(table.hasPendingMoves)
+      .where(sql`has_pending_moves = 1`),
+  ]
 );
 
 /** The levels as they were pulled. */

@@ -18,7 +18,9 @@ export const outbox = sqliteTable(
     answeredAt: integer(),
     errorCode: text(),
     errorMessage: text(),
-    payload: text({ mode: 'json' }).$type<DeviceRecord['payload']>().notNull(),
+    payload: text({ mode: 'json' }).$type<object>().notNull(),
+    /** The document whose XML completes the payload when the record is sent. */
+    documentId: text(),
   },
   table => [index('outbox_status').on(table.status), index('outbox_status_type').on(table.status, table.type)]
 );
