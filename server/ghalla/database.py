@@ -9,10 +9,8 @@ from uuid import UUID, uuid4
 
 from fastapi import Depends, Request
 from fastapi.concurrency import run_in_threadpool
-from pydantic_core import to_json
 from sqlalchemy import (
     ARRAY,
-    JSON,
     ColumnElement,
     DateTime,
     Engine,
@@ -23,14 +21,9 @@ from sqlalchemy import (
     Text,
     Uuid,
     any_,
-    cast,
-    column,
     create_engine,
-    func,
-    insert,
     literal,
     make_url,
-    select,
 )
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, registry, sessionmaker
 
@@ -90,21 +83,6 @@ def create_session_factory(engine: Engine) -> SessionFactory:
 def match_ids(id_column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
     """Like id_column.in_(ids), with one parameter, so the SQL is the same for any number of ids."""
     return id_column == any_(literal(list(ids), ARRAY(Uuid)))
-
-
-def insert_rows(session: Session, model: type[Base], rows: list[dict[str, object]]) -> None:
-    """Insert rows, which have the same keys, several times faster than ORM objects would be."""
-    if not rows:
-        return
-    table = model.metadata.tables[model.__tablename__]
-    # One JSON parameter, because converting each value in Python takes longer than the INSERT.
-    json_rows = cast(literal(to_json(rows).decode()), JSON)
-    columns = [column(name, table.c[name].type) for name in rows[0]]
-    records = (
-        func.json_to_recordset(json_rows).table_valued(*columns).render_derived(with_types=True)
-    )
-    session.flush()
-    session.execute(insert(table).from_select(list(rows[0]), select(records)))
 
 
 async def run_in_session(request: Request, work: Callable[[Session], ResultT]) -> ResultT:

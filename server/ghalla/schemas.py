@@ -47,30 +47,39 @@ def check_instant_range(instant: datetime) -> datetime:
     return instant.astimezone(UTC)
 
 
+DECIMAL_PARSER = BeforeValidator(parse_decimal)
+MONEY_SERIALIZER = PlainSerializer(lambda amount: f"{amount:z.2f}", when_used="json")
+QUANTITY_SERIALIZER = PlainSerializer(lambda quantity: f"{quantity:z.3f}", when_used="json")
+
 MoneySum = Annotated[
     Decimal,
-    BeforeValidator(parse_decimal),
-    PlainSerializer(lambda amount: f"{amount:z.2f}", when_used="json"),
+    DECIMAL_PARSER,
+    MONEY_SERIALIZER,
     WithJsonSchema({"type": "string", "pattern": r"^-?[0-9]+\.[0-9]{2}$"}),
 ]
 """A signed, unbounded SAR amount, for responses."""
 
 QuantitySum = Annotated[
     Decimal,
-    BeforeValidator(parse_decimal),
-    PlainSerializer(lambda quantity: f"{quantity:z.3f}", when_used="json"),
+    DECIMAL_PARSER,
+    QUANTITY_SERIALIZER,
     WithJsonSchema({"type": "string", "pattern": r"^-?[0-9]+\.[0-9]{3}$"}),
 ]
 """A signed, unbounded quantity in kg or units, for responses."""
 
+# Constraints that follow a validator are checked in Python, which is several times slower.
 Money = Annotated[
-    MoneySum,
+    Decimal,
     Field(ge=0, max_digits=10, decimal_places=2),
+    DECIMAL_PARSER,
+    MONEY_SERIALIZER,
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,8}\.[0-9]{2}$"}),
 ]
 Quantity = Annotated[
-    QuantitySum,
+    Decimal,
     Field(ge=0, max_digits=10, decimal_places=3),
+    DECIMAL_PARSER,
+    QUANTITY_SERIALIZER,
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,7}\.[0-9]{3}$"}),
 ]
 Instant = Annotated[AwareDatetime, AfterValidator(check_instant_range)]

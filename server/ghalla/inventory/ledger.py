@@ -12,9 +12,10 @@ from sqlalchemy import ColumnElement, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import Session
 
-from ghalla.database import insert_rows, match_ids
+from ghalla.bulk import insert_rows
 from ghalla.inventory.costing import Balance, Move, StockReceipt, apply_move
-from ghalla.inventory.models import MoveType, StockCountLine, StockLevel, StockMove, WasteReason
+from ghalla.inventory.levels import Level, load_levels, save_levels
+from ghalla.inventory.models import MoveType, StockCountLine, StockMove, WasteReason
 from ghalla.money import ZERO, round_money
 from ghalla.stores.business_day import compute_business_date
 from ghalla.stores.models import Store
@@ -56,35 +57,15 @@ def post_moves(session: Session, source: MoveSource, moves: Sequence[NewMove]) -
 def open_ledger(
     session: Session, store_id: UUID, branch_id: UUID, product_ids: set[UUID]
 ) -> Iterator["Ledger"]:
-    """Load the levels of product_ids in one query, and insert every move in one at the end."""
-    ledger = Ledger(session, _load_levels(session, store_id, branch_id, product_ids))
+    """Load the levels of product_ids, and write them and every move at the end."""
+    ledger = Ledger(session, load_levels(session, branch_id, product_ids))
     yield ledger
+    save_levels(session, store_id, branch_id, ledger.levels.values())
     insert_rows(session, StockMove, ledger.move_rows)
 
 
-def _load_levels(
-    session: Session, store_id: UUID, branch_id: UUID, product_ids: set[UUID]
-) -> dict[UUID, StockLevel]:
-    """Return the level of each of product_ids, and add those that do not exist yet."""
-    statement = select(StockLevel).where(
-        StockLevel.branch_id == branch_id, match_ids(StockLevel.product_id, product_ids)
-    )
-    levels = {level.product_id: level for level in session.scalars(statement)}
-    for product_id in product_ids - levels.keys():
-        levels[product_id] = StockLevel(
-            store_id=store_id,
-            branch_id=branch_id,
-            product_id=product_id,
-            quantity=ZERO,
-            average_cost=ZERO,
-            recent_receipts=[],
-        )
-        session.add(levels[product_id])
-    return levels
-
-
 class Ledger:
-    def __init__(self, session: Session, levels: dict[UUID, StockLevel]) -> None:
+    def __init__(self, session: Session, levels: dict[UUID, Level]) -> None:
         self._session = session
         self.levels = levels
         self.move_rows: list[dict[str, object]] = []

@@ -11,21 +11,21 @@ from ghalla.money import HALALA, ZERO, compute_vat, round_money
 from ghalla.sales.models import Sale, SaleType, Shift
 from ghalla.sales.references import SaleReferences
 from ghalla.sales.refunds import find_original_invoice, list_credit_notes, sum_returned_quantities
-from ghalla.sales.schemas import SaleLineData
+from ghalla.sales.schemas import CreditNoteData, SaleData, SaleLineData
 from ghalla.stores.permissions import Permission
 
 
 def find_anomalies(
-    context: RecordContext, references: SaleReferences, sale: Sale, lines: Sequence[SaleLineData]
+    context: RecordContext, references: SaleReferences, sale: Sale, data: SaleData | CreditNoteData
 ) -> set[FlagCode]:
     codes = _check_shift(references.shifts_by_id.get(sale.shift_id))
     if sale.type is SaleType.INVOICE:
-        codes |= _check_products(references.catalog, sale, lines)
+        codes |= _check_products(references.catalog, sale, data.lines)
     else:
         codes |= _check_refund(context, sale)
-    if not _has_consistent_totals(sale, lines):
+    if not _has_consistent_totals(sale, data):
         codes.add(FlagCode.TOTALS_MISMATCH)
-    if sale.type is SaleType.INVOICE and _has_unapproved_discount(context, sale, lines):
+    if sale.type is SaleType.INVOICE and _has_unapproved_discount(context, sale, data.lines):
         codes.add(FlagCode.PERMISSION_DENIED)
     return codes
 
@@ -52,7 +52,8 @@ def _has_unapproved_discount(
     return discount > limit + rounding_allowance
 
 
-def _has_consistent_totals(sale: Sale, lines: Sequence[SaleLineData]) -> bool:
+def _has_consistent_totals(sale: Sale, data: SaleData | CreditNoteData) -> bool:
+    lines = data.lines
     # The lines of a credit note are prorated, so they can differ from quantity x price.
     has_consistent_lines = sale.type is SaleType.CREDIT_NOTE or all(
         line.total == round_money(line.quantity * line.unit_price) - line.discount for line in lines
@@ -60,7 +61,7 @@ def _has_consistent_totals(sale: Sale, lines: Sequence[SaleLineData]) -> bool:
     return (
         has_consistent_lines
         and sale.total == sum(line.total for line in lines) - sale.discount
-        and sale.total == sum(payment.amount for payment in sale.payments)
+        and sale.total == sum(payment.amount for payment in data.payments)
         and sale.vat == compute_vat(sale.total)
     )
 

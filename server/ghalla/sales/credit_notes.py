@@ -17,7 +17,7 @@ from ghalla.sales.models import Sale
 from ghalla.sales.references import load_references
 from ghalla.sales.refunds import find_original_invoice, list_credit_notes
 from ghalla.sales.schemas import CreditNoteRecord
-from ghalla.sales.storage import insert_lines, store_sale
+from ghalla.sales.storage import insert_lines_and_payments, store_sale
 from ghalla.stores.audit import AuditAction
 
 
@@ -27,8 +27,8 @@ def ingest_credit_note(context: RecordContext, record: CreditNoteRecord) -> None
         return
     references = load_references(context, [data])
     credit_note = store_sale(context, references, data)
-    insert_lines(context.session, [(credit_note, data)])
-    for code in find_anomalies(context, references, credit_note, data.lines):
+    insert_lines_and_payments(context.session, [(credit_note, data)])
+    for code in find_anomalies(context, references, credit_note, data):
         context.add_flag(code, credit_note.invoice_number)
     _return_stock(context, credit_note, data.waste_reason)
     context.add_audit_entry(

@@ -1,5 +1,7 @@
 """Sale records from devices."""
 
+from uuid import UUID
+
 from ghalla.devices.models import FlagCode
 from ghalla.devices.records import RecordContext, RecordRun
 from ghalla.inventory.ledger import Ledger, MoveSource, NewMove, open_ledger
@@ -8,7 +10,7 @@ from ghalla.sales.anomalies import find_anomalies
 from ghalla.sales.models import Sale
 from ghalla.sales.references import SaleReferences, load_references
 from ghalla.sales.schemas import SaleData, SaleRecord
-from ghalla.sales.storage import insert_lines, store_sale
+from ghalla.sales.storage import insert_lines_and_payments, store_sale
 from ghalla.stores.audit import AuditAction
 
 
@@ -16,9 +18,9 @@ def ingest_sales(run: RecordRun[SaleRecord]) -> None:
     """The number of SQL statements does not depend on the number of sales."""
     first_context, _ = run[0]
     session, device = first_context.session, first_context.device
-    entries_by_id = {record.payload.id: (context, record.payload) for context, record in run}
-    if len(entries_by_id) < len(run):
-        raise ValueError("run repeats a sale id, so its records must be applied one by one")
+    entries_by_id: dict[UUID, tuple[RecordContext, SaleData]] = {}
+    for context, record in run:
+        entries_by_id.setdefault(record.payload.id, (context, record.payload))
     stored_sales = first_context.find_rows(Sale, set(entries_by_id))
     entries = [entry for sale_id, entry in entries_by_id.items() if sale_id not in stored_sales]
     references = load_references(first_context, [data for _, data in entries])
@@ -27,14 +29,14 @@ def ingest_sales(run: RecordRun[SaleRecord]) -> None:
         sales = [
             (_ingest_sale(context, references, ledger, data), data) for context, data in entries
         ]
-    insert_lines(session, sales)
+    insert_lines_and_payments(session, sales)
 
 
 def _ingest_sale(
     context: RecordContext, references: SaleReferences, ledger: Ledger, data: SaleData
 ) -> Sale:
     sale = store_sale(context, references, data)
-    for code in find_anomalies(context, references, sale, data.lines):
+    for code in find_anomalies(context, references, sale, data):
         context.add_flag(code, sale.invoice_number)
     _subtract_stock(context, ledger, data)
     if discount := data.discount + sum(line.discount for line in data.lines):

@@ -1,10 +1,10 @@
 """The rows of a signed invoice or credit note."""
 
-from collections.abc import Iterable
+from collections.abc import Sequence
 
 from sqlalchemy.orm import Session
 
-from ghalla.database import insert_rows
+from ghalla.bulk import insert_rows
 from ghalla.devices.records import RecordContext
 from ghalla.sales.allocation import allocate_amount
 from ghalla.sales.models import Payment, Sale, SaleLine, SaleType
@@ -19,7 +19,7 @@ from ghalla.zatca.issue_time import is_future_dated
 def store_sale(
     context: RecordContext, references: SaleReferences, data: SaleData | CreditNoteData
 ) -> Sale:
-    """Archive the signed document of data and add its sale and payments, but not its lines."""
+    """Archive the signed document of data and add its sale, without lines and payments."""
     document = archive_document(context, references.csids_by_certificate, data.id, data.xml)
     device, record = context.device, context.record
     sale = Sale(
@@ -41,20 +41,23 @@ def store_sale(
         vat=document.vat,
         total=document.total,
         posted_version=get_write_version(context.session),
-        payments=[
-            Payment(payment_index=index, **payment.model_dump())
-            for index, payment in enumerate(data.payments)
-        ],
         **data.model_dump(include={"original_sale_id", "reason", "is_void"}),
     )
     context.session.add(sale)
     return sale
 
 
-def insert_lines(session: Session, sales: Iterable[tuple[Sale, SaleData | CreditNoteData]]) -> None:
-    insert_rows(
-        session, SaleLine, [row for sale, data in sales for row in _build_line_rows(sale, data)]
-    )
+def insert_lines_and_payments(
+    session: Session, sales: Sequence[tuple[Sale, SaleData | CreditNoteData]]
+) -> None:
+    line_rows = [row for sale, data in sales for row in _build_line_rows(sale, data)]
+    payment_rows = [
+        {"sale_id": sale.id, "payment_index": index, **payment.model_dump()}
+        for sale, data in sales
+        for index, payment in enumerate(data.payments)
+    ]
+    insert_rows(session, SaleLine, line_rows)
+    insert_rows(session, Payment, payment_rows)
 
 
 def _build_line_rows(sale: Sale, data: SaleData | CreditNoteData) -> list[dict[str, object]]:

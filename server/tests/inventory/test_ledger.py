@@ -64,7 +64,7 @@ def test_eight_line_sale_of_counted_products_takes_three_statements(server, shop
             commands.append(statement.split()[0])
 
         post_moves(session, MoveSource(store, shop.branch_id, uuid4(), get_instant(2)), moves)
-    assert sorted(commands) == ["INSERT", "SELECT", "UPDATE"]
+    assert sorted(commands) == ["INSERT", "INSERT", "SELECT"]
 
 
 def post_event(shop, device, product, stock_event):
