@@ -4,7 +4,7 @@ import hashlib
 import secrets
 from datetime import timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 from sqlalchemy.orm import Session
 
 from ghalla.auth.models import Login, TokenPair
@@ -16,6 +16,7 @@ from ghalla.errors import UnauthorizedError
 
 SESSION_TOKEN_LIFETIME = timedelta(hours=1)
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
+SELECT_SESSION_PAIR = select(TokenPair).filter_by(session_token_hash=bindparam("token_hash"))
 
 
 def generate_token() -> str:
@@ -45,7 +46,7 @@ def issue_tokens(session: Session, settings: Settings, login: Login) -> TokenRes
 
 
 def authenticate_session_token(session: Session, token: str) -> Login:
-    pair = session.scalar(select(TokenPair).filter_by(session_token_hash=hash_token(token)))
+    pair = session.scalar(SELECT_SESSION_PAIR, {"token_hash": hash_token(token)})
     return _authenticate_pair(session, pair, SESSION_TOKEN_LIFETIME)
 
 

@@ -17,9 +17,8 @@ from ghalla.catalog.schemas import (
     ProductResponse,
     QuickKeyOrderRecord,
 )
-from ghalla.clock import get_current_time
-from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordHandler, apply_each
+from ghalla.devices.changes import BRANCH_ID, CURRENT_TIME, STORE_ID, ChangeQueries
+from ghalla.devices.records import RecordHandler, apply_each
 from ghalla.schemas import Schema
 from ghalla.stores.permissions import Permission
 
@@ -42,14 +41,13 @@ class CatalogChanges(Schema):
     price_changes: list[PriceChangeResponse]
 
 
-def select_changes(device: Device) -> ChangeQueries:
-    return {
-        "categories": select(Category).filter_by(store_id=device.store_id),
-        "products": select(Product).filter_by(store_id=device.store_id),
-        "branch_prices": select(BranchPrice).filter_by(branch_id=device.branch_id),
-        "price_changes": select(PriceChange).where(
-            PriceChange.store_id == device.store_id,
-            or_(PriceChange.branch_id.is_(None), PriceChange.branch_id == device.branch_id),
-            PriceChange.changed_at > get_current_time() - PULLED_HISTORY_AGE,
-        ),
-    }
+CHANGE_QUERIES: ChangeQueries = {
+    "categories": select(Category).filter_by(store_id=STORE_ID),
+    "products": select(Product).filter_by(store_id=STORE_ID),
+    "branch_prices": select(BranchPrice).filter_by(branch_id=BRANCH_ID),
+    "price_changes": select(PriceChange).where(
+        PriceChange.store_id == STORE_ID,
+        or_(PriceChange.branch_id.is_(None), PriceChange.branch_id == BRANCH_ID),
+        PriceChange.changed_at > CURRENT_TIME - PULLED_HISTORY_AGE,
+    ),
+}

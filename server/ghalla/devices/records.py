@@ -1,12 +1,12 @@
-"""The contract between ghalla.sync and the domains that receive records and publish changes."""
+"""The contract between ghalla.sync and the domains that receive records."""
 
 from collections.abc import Callable, Sequence
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Generic, TypeVar
 from uuid import UUID
 
 from pydantic import Field
-from sqlalchemy import Select, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from ghalla.database import match_ids
@@ -18,9 +18,6 @@ from ghalla.stores.audit import AuditAction, AuditEntry
 from ghalla.stores.models import Member, MemberStatus, RoleAssignment, Versioned
 from ghalla.stores.permissions import Permission, has_permission
 from ghalla.stores.versioning import get_write_version
-
-ChangeQueries = dict[str, Select[Any]]
-"""For each field of a domain's changes schema, the Versioned rows that a device may pull."""
 
 
 class RecordIdentity(Schema):

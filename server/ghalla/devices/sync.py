@@ -2,8 +2,7 @@
 
 from sqlalchemy import select
 
-from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries
+from ghalla.devices.changes import STORE_ID, ChangeQueries
 from ghalla.schemas import Schema
 from ghalla.stores.models import Branch, Member, Store
 from ghalla.stores.schemas import BranchResponse, MemberResponse, StoreResponse
@@ -16,9 +15,8 @@ class StoreChanges(Schema):
     members: list[MemberResponse]
 
 
-def select_changes(device: Device) -> ChangeQueries:
-    return {
-        "stores": select(Store).filter_by(id=device.store_id),
-        "branches": select(Branch).filter_by(store_id=device.store_id),
-        "members": select(Member).filter_by(store_id=device.store_id),
-    }
+CHANGE_QUERIES: ChangeQueries = {
+    "stores": select(Store).filter_by(id=STORE_ID),
+    "branches": select(Branch).filter_by(store_id=STORE_ID),
+    "members": select(Member).filter_by(store_id=STORE_ID),
+}

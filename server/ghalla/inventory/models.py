@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -37,7 +37,10 @@ class WasteReason(StrEnum):
 
 class StockLevel(Versioned, StoreRow):
     __tablename__ = "stock_levels"
-    __table_args__ = (Index(None, "branch_id", "version"),)
+    __table_args__ = (
+        Index(None, "branch_id", "version"),
+        Index(None, "branch_id", postgresql_where=text("quantity < 0")),
+    )
 
     branch_id: Mapped[UUID] = mapped_column(ForeignKey("branches.id"), primary_key=True)
     # No foreign key: a signed sale is stored even if its product has not arrived.

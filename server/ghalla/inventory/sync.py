@@ -4,8 +4,8 @@ from typing import Any
 
 from sqlalchemy import select
 
-from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordHandler, apply_each
+from ghalla.devices.changes import BRANCH_ID, ChangeQueries
+from ghalla.devices.records import RecordHandler, apply_each
 from ghalla.inventory.counts import post_count
 from ghalla.inventory.models import StockLevel
 from ghalla.inventory.schemas import (
@@ -32,5 +32,4 @@ class InventoryChanges(Schema):
     stock_levels: list[StockLevelResponse]
 
 
-def select_changes(device: Device) -> ChangeQueries:
-    return {"stock_levels": select(StockLevel).filter_by(branch_id=device.branch_id)}
+CHANGE_QUERIES: ChangeQueries = {"stock_levels": select(StockLevel).filter_by(branch_id=BRANCH_ID)}

@@ -5,9 +5,8 @@ from typing import Any
 
 from sqlalchemy import select
 
-from ghalla.clock import get_current_time
-from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordHandler, apply_each
+from ghalla.devices.changes import BRANCH_ID, CURRENT_TIME, STORE_ID, ChangeQueries
+from ghalla.devices.records import RecordHandler, apply_each
 from ghalla.purchasing import drafts, receiving, suppliers
 from ghalla.purchasing.models import Purchase, PurchaseStatus, Supplier
 from ghalla.purchasing.schemas import (
@@ -42,12 +41,9 @@ class PurchasingChanges(Schema):
     purchases: list[PurchaseResponse]
 
 
-def select_changes(device: Device) -> ChangeQueries:
-    is_recent = Purchase.updated_at >= get_current_time() - DEVICE_RETENTION
-    is_draft = Purchase.status == PurchaseStatus.DRAFT
-    return {
-        "suppliers": select(Supplier).filter_by(store_id=device.store_id),
-        "purchases": select(Purchase)
-        .filter_by(branch_id=device.branch_id)
-        .where(is_recent | is_draft),
-    }
+IS_RECENT = Purchase.updated_at >= CURRENT_TIME - DEVICE_RETENTION
+IS_DRAFT = Purchase.status == PurchaseStatus.DRAFT
+CHANGE_QUERIES: ChangeQueries = {
+    "suppliers": select(Supplier).filter_by(store_id=STORE_ID),
+    "purchases": select(Purchase).filter_by(branch_id=BRANCH_ID).where(IS_RECENT | IS_DRAFT),
+}

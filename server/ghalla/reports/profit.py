@@ -1,17 +1,15 @@
 """Sales and profit by product."""
 
 from datetime import date
-from typing import Any
 
 from sqlalchemy import bindparam, func, or_, select
-from sqlalchemy.orm import Bundle
 
 from ghalla.clock import SAUDI_TIME_ZONE, get_current_time
 from ghalla.money import ZERO
 from ghalla.reports.models import Granularity, ProductRollup
-from ghalla.reports.negative_stock import select_negative_levels
+from ghalla.reports.negative_stock import NEGATIVE_LEVELS
 from ghalla.reports.periods import get_month_end, list_dates
-from ghalla.reports.queries import select_with_product, sum_column
+from ghalla.reports.queries import match_branches, select_with_product, sum_column
 from ghalla.reports.schemas import ProductProfit, ProfitReport, ProfitTotals, TopItem
 from ghalla.reports.scope import ReportScope
 
@@ -24,8 +22,8 @@ WASTE_COST = sum_column(ProductRollup.waste_cost)
 COUNT_VARIANCE = sum_column(ProductRollup.count_variance)
 PROFIT = (REVENUE - COST_OF_GOODS - WASTE_COST + COUNT_VARIANCE).label("profit")
 PROFIT_SUMS = [REVENUE, COST_OF_GOODS, WASTE_COST, COUNT_VARIANCE, PROFIT]
-# Built once, because that takes longer than executing them. _build_parameters has the values.
-IS_IN_SCOPE = ProductRollup.branch_id.in_(bindparam("branch_ids")) & or_(
+# _build_parameters has the values of the parameters.
+IS_IN_SCOPE = match_branches(ProductRollup.branch_id) & or_(
     *(
         (ProductRollup.granularity == granularity)
         & ProductRollup.start_date.in_(bindparam(f"{granularity}_starts"))
@@ -39,14 +37,24 @@ ITEMS = (
     .having(or_(*(column != 0 for column in (*ITEM_SUMS, *PROFIT_SUMS))))
     .subquery()
 )
-SELECT_ITEMS = select_with_product(ITEMS, bindparam("store_id"))
-TOTALS: Bundle[Any] = Bundle(
-    "totals", *(func.sum(ITEMS.c[name]).over().label(name) for name in ProfitTotals.model_fields)
+SELECT_ITEMS = (
+    select_with_product(ITEMS, bindparam("store_id"))
+    .add_columns(
+        ITEMS.c.product_id.in_(select(NEGATIVE_LEVELS.c.product_id)).label("has_negative_stock")
+    )
+    .order_by(ITEMS.c.profit.desc(), ITEMS.c.product_id)
 )
-SELECT_TOP_ITEMS = (
-    SELECT_ITEMS.add_columns(TOTALS)
+TOTALS = [
+    func.sum(ITEMS.c[name]).over().label(f"total_{name}") for name in ProfitTotals.model_fields
+]
+TOP_ITEMS = (
+    select(ITEMS, *TOTALS)
     .order_by(ITEMS.c.net_sales.desc(), ITEMS.c.product_id)
     .limit(TOP_ITEM_COUNT)
+    .subquery()
+)
+SELECT_TOP_ITEMS = select_with_product(TOP_ITEMS, bindparam("store_id")).order_by(
+    TOP_ITEMS.c.net_sales.desc(), TOP_ITEMS.c.product_id
 )
 
 
@@ -58,20 +66,16 @@ def sum_profit(scope: ReportScope) -> ProfitTotals:
 def summarize_products(scope: ReportScope) -> tuple[ProfitTotals, list[TopItem]]:
     """Return the totals of all products and the top items, from one scan of the rollups."""
     rows = scope.session.execute(SELECT_TOP_ITEMS, _build_parameters(scope)).all()
-    return (
-        ProfitTotals.model_validate(rows[0].totals) if rows else _sum_products([]),
-        [TopItem.model_validate(row) for row in rows if row.net_sales > 0],
-    )
+    totals = {
+        name: getattr(rows[0], f"total_{name}") if rows else ZERO
+        for name in ProfitTotals.model_fields
+    }
+    top_items = [TopItem.model_validate(row) for row in rows if row.net_sales > 0]
+    return ProfitTotals.model_validate(totals), top_items
 
 
 def build_profit_report(scope: ReportScope) -> ProfitReport:
-    negative_ids = select(select_negative_levels(scope.branch_ids).c.product_id)
-    rows = scope.session.execute(
-        SELECT_ITEMS.add_columns(
-            ITEMS.c.product_id.in_(negative_ids).label("has_negative_stock")
-        ).order_by(ITEMS.c.profit.desc(), ITEMS.c.product_id),
-        _build_parameters(scope),
-    )
+    rows = scope.session.execute(SELECT_ITEMS, _build_parameters(scope))
     products = [ProductProfit.model_validate(row) for row in rows]
     return ProfitReport(**scope.build_header(), totals=_sum_products(products), products=products)
 

@@ -1,14 +1,35 @@
-"""SQL fragments that several reports share."""
+"""SQL fragments that several reports share.
+
+The statements of the overview are built once, with parameters, because building one takes longer
+than executing it.
+"""
 
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Label, Select, Subquery, func, select
+from sqlalchemy import (
+    ARRAY,
+    BindParameter,
+    ColumnElement,
+    Label,
+    Select,
+    Subquery,
+    Uuid,
+    any_,
+    bindparam,
+    func,
+    select,
+)
 from sqlalchemy.orm import Bundle, InstrumentedAttribute
 
 from ghalla.catalog.models import Product, SellMode
 
 AnySelect = Select[*tuple[Any, ...]]
+
+
+def match_branches(branch_column: InstrumentedAttribute[UUID]) -> ColumnElement[bool]:
+    """Match the ids in the parameter branch_ids."""
+    return branch_column == any_(bindparam("branch_ids", type_=ARRAY(Uuid)))
 
 
 def sum_column(column: InstrumentedAttribute[Any]) -> Label[Any]:

@@ -3,15 +3,16 @@
 from dataclasses import replace
 from datetime import datetime, timedelta
 from decimal import Decimal
+from functools import cache
 from typing import Any
 
-from sqlalchemy import Date, Result, Row, SQLColumnExpression, func, select
+from sqlalchemy import Date, Row, Select, SQLColumnExpression, bindparam, func, select
 
 from ghalla.clock import get_current_time
 from ghalla.money import ZERO
 from ghalla.reports.models import SalesRollup
 from ghalla.reports.periods import get_previous_period, get_saudi_midnight, list_dates
-from ghalla.reports.queries import sum_column
+from ghalla.reports.queries import match_branches, sum_column
 from ghalla.reports.schemas import (
     ChartInterval,
     ChartPoint,
@@ -28,11 +29,22 @@ DEFAULT_CHART_HOURS = (7, 22)
 MAX_DAILY_POINT_COUNT = 62
 
 SALES_SUMS = [sum_column(getattr(SalesRollup, name)) for name in SalesTotals.model_fields]
+# _build_parameters has the values of the parameters.
+IS_IN_SCOPE = match_branches(SalesRollup.branch_id) & SalesRollup.business_date.between(
+    bindparam("start_date"), bindparam("end_date")
+)
+SELECT_TOTALS = select(*SALES_SUMS).where(IS_IN_SCOPE)
+SELECT_NET_SALES = select(func.sum(SalesRollup.net_sales)).where(IS_IN_SCOPE)
+SELECT_NET_SALES_BEFORE = SELECT_NET_SALES.where(SalesRollup.hour_start < bindparam("cutoff"))
+CHART_KEYS: dict[ChartInterval, SQLColumnExpression[Any]] = {
+    ChartInterval.HOUR: SalesRollup.hour_start,
+    ChartInterval.DAY: SalesRollup.business_date,
+    ChartInterval.MONTH: func.date_trunc("month", SalesRollup.business_date).cast(Date),
+}
 
 
 def sum_sales(scope: ReportScope) -> SalesTotals:
-    is_in_scope = scope.match_rows(SalesRollup.branch_id, SalesRollup.business_date)
-    row = scope.session.execute(select(*SALES_SUMS).where(is_in_scope)).one()
+    row = scope.session.execute(SELECT_TOTALS, _build_parameters(scope)).one()
     return SalesTotals.model_validate(row)
 
 
@@ -43,9 +55,7 @@ def build_sales_chart(scope: ReportScope) -> SalesChart:
     is_daily = len(dates) <= MAX_DAILY_POINT_COUNT
     interval = ChartInterval.DAY if is_daily else ChartInterval.MONTH
     start_dates = dates if is_daily else sorted({day.replace(day=1) for day in dates})
-    rows = _group_sales(
-        scope, func.date_trunc(interval.value, SalesRollup.business_date).cast(Date)
-    )
+    rows = _group_sales(scope, interval)
     points = [_build_point(get_saudi_midnight(day), rows.get(day)) for day in start_dates]
     return SalesChart(interval=interval, points=points)
 
@@ -67,17 +77,15 @@ def compare_with_previous_period(scope: ReportScope) -> SalesComparison:
 
 
 def _sum_net_sales(scope: ReportScope, elapsed_time: timedelta | None) -> Decimal:
-    statement = select(func.sum(SalesRollup.net_sales)).where(
-        scope.match_rows(SalesRollup.branch_id, SalesRollup.business_date)
-    )
-    if elapsed_time is not None:
-        cutoff = get_saudi_midnight(scope.start_date) + elapsed_time
-        statement = statement.where(SalesRollup.hour_start < cutoff)
-    return scope.session.scalar(statement) or ZERO
+    parameters = _build_parameters(scope)
+    if elapsed_time is None:
+        return scope.session.scalar(SELECT_NET_SALES, parameters) or ZERO
+    cutoff = get_saudi_midnight(scope.start_date) + elapsed_time
+    return scope.session.scalar(SELECT_NET_SALES_BEFORE, parameters | {"cutoff": cutoff}) or ZERO
 
 
 def _build_hourly_chart(scope: ReportScope) -> SalesChart:
-    rows = _group_sales(scope, SalesRollup.hour_start)
+    rows = _group_sales(scope, ChartInterval.HOUR)
     midnight = get_saudi_midnight(scope.start_date)
     hours = [*DEFAULT_CHART_HOURS, *((hour_start - midnight) // ONE_HOUR for hour_start in rows)]
     hour_starts = [midnight + hour * ONE_HOUR for hour in range(min(hours), max(hours) + 1)]
@@ -85,19 +93,23 @@ def _build_hourly_chart(scope: ReportScope) -> SalesChart:
     return SalesChart(interval=ChartInterval.HOUR, points=points)
 
 
-def _group_sales(
-    scope: ReportScope, key: SQLColumnExpression[Any]
-) -> dict[Any, Row[Any, Any, Any]]:
-    rows: Result[Any, Any, Any] = scope.session.execute(
-        select(
-            key.label("key"),
-            sum_column(SalesRollup.net_sales),
-            sum_column(SalesRollup.invoice_count),
-        )
-        .where(scope.match_rows(SalesRollup.branch_id, SalesRollup.business_date))
-        .group_by("key")
-    )
+def _group_sales(scope: ReportScope, interval: ChartInterval) -> dict[Any, Row[Any, Any, Any]]:
+    rows = scope.session.execute(_select_chart_rows(interval), _build_parameters(scope))
     return {row.key: row for row in rows}
+
+
+@cache
+def _select_chart_rows(interval: ChartInterval) -> Select[Any, Any, Any]:
+    sums = sum_column(SalesRollup.net_sales), sum_column(SalesRollup.invoice_count)
+    return select(CHART_KEYS[interval].label("key"), *sums).where(IS_IN_SCOPE).group_by("key")
+
+
+def _build_parameters(scope: ReportScope) -> dict[str, object]:
+    return {
+        "branch_ids": scope.branch_ids,
+        "start_date": scope.start_date,
+        "end_date": scope.end_date,
+    }
 
 
 def _build_point(starts_at: datetime, row: Row[Any, Any, Any] | None) -> ChartPoint:

@@ -5,17 +5,31 @@ from datetime import date, datetime, timedelta
 from typing import Any, TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 from sqlalchemy.orm import InstrumentedAttribute, Session
 
 from ghalla.clock import get_current_time
 from ghalla.devices.models import Device
 from ghalla.reports.periods import ONE_DAY, get_saudi_midnight
+from ghalla.reports.queries import match_branches
 from ghalla.reports.schemas import BranchFilter, ReportFilter, StaleDevice
 from ghalla.stores.access import Caller
 from ghalla.stores.models import Branch, Store
 
 STALE_DEVICE_THRESHOLD = timedelta(minutes=30)
+
+LAST_SYNCED_AT = func.coalesce(Device.last_synced_at, Device.created_at).label("last_synced_at")
+SELECT_STALE_DEVICES = (
+    select(Device.id, Device.label, Branch.name.label("branch_name"), LAST_SYNCED_AT)
+    .join(Device.branch)
+    .where(
+        match_branches(Device.branch_id),
+        Device.store_id == Branch.store_id,
+        Device.retired_at.is_(None),
+        bindparam("synced_before") > LAST_SYNCED_AT,
+    )
+    .order_by(LAST_SYNCED_AT)
+)
 
 
 class PeriodHeader(TypedDict):
@@ -69,16 +83,9 @@ def resolve_branch_ids(caller: Caller, branch_filter: BranchFilter) -> list[UUID
 
 
 def list_stale_devices(session: Session, branch_ids: list[UUID]) -> list[StaleDevice]:
-    last_synced_at = func.coalesce(Device.last_synced_at, Device.created_at).label("last_synced_at")
-    rows = session.execute(
-        select(Device.id, Device.label, Branch.name.label("branch_name"), last_synced_at)
-        .join(Device.branch)
-        .where(
-            Device.branch_id.in_(branch_ids),
-            Device.store_id == Branch.store_id,
-            Device.retired_at.is_(None),
-            last_synced_at < get_current_time() - STALE_DEVICE_THRESHOLD,
-        )
-        .order_by(last_synced_at)
-    )
+    parameters = {
+        "branch_ids": branch_ids,
+        "synced_before": get_current_time() - STALE_DEVICE_THRESHOLD,
+    }
+    rows = session.execute(SELECT_STALE_DEVICES, parameters)
     return [StaleDevice.model_validate(row) for row in rows]

@@ -6,10 +6,10 @@ from typing import Annotated, TypeVar
 from uuid import UUID
 
 from fastapi import Depends
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.orm import Session
 
-from ghalla.auth.dependencies import CurrentLogin
+from ghalla.auth.dependencies import BearerCredentials, authenticate_request
 from ghalla.auth.models import Login
 from ghalla.database import DatabaseSession
 from ghalla.errors import ForbiddenError, NotFoundError
@@ -18,6 +18,10 @@ from ghalla.stores.permissions import Permission, has_permission
 from ghalla.stores.versioning import lock_store
 
 RowT = TypeVar("RowT", bound=StoreRow)
+
+SELECT_ACTIVE_MEMBER = select(Member).filter_by(
+    user_id=bindparam("user_id"), status=MemberStatus.ACTIVE
+)
 
 
 @dataclass(frozen=True)
@@ -47,13 +51,13 @@ class Caller:
 
 
 def find_active_member(session: Session, user_id: UUID) -> Member | None:
-    return session.scalar(
-        select(Member).where(Member.user_id == user_id, Member.status == MemberStatus.ACTIVE)
-    )
+    return session.scalar(SELECT_ACTIVE_MEMBER, {"user_id": user_id})
 
 
 def require_permission(permission: Permission) -> Callable[..., Caller]:
-    def authorize_caller(session: DatabaseSession, login: CurrentLogin) -> Caller:
+    def authorize_caller(session: DatabaseSession, bearer: BearerCredentials) -> Caller:
+        # Not a dependency of its own, which would cost every request another thread switch.
+        login = authenticate_request(session, bearer)
         return Caller(session, login, _get_permitted_member(session, login.user_id, permission))
 
     return authorize_caller

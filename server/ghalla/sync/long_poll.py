@@ -7,7 +7,7 @@ from uuid import UUID
 from fastapi import Request
 from sqlalchemy.orm import Session
 
-from ghalla.auth.dependencies import BearerCredentials, authenticate_request
+from ghalla.auth.dependencies import BearerCredentials
 from ghalla.database import run_in_session
 from ghalla.devices.dependencies import get_bound_device
 from ghalla.stores.access import require_permission
@@ -47,7 +47,7 @@ async def _wait_for_disconnect(request: Request) -> None:
 
 def _authorize_device(session: Session, bearer: BearerCredentials) -> UUID:
     """Make the checks of BoundDevice, whose session would stay open, and return the store id."""
-    caller = require_permission(Permission.SELL)(session, authenticate_request(session, bearer))
+    caller = require_permission(Permission.SELL)(session, bearer)
     return get_bound_device(caller).store_id
 
 

@@ -1,12 +1,11 @@
 """The domains that take part in sync."""
 
-from collections.abc import Callable
 from typing import Any, get_args
 
 from ghalla.catalog import sync as catalog
 from ghalla.devices import sync as devices
-from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordHandler
+from ghalla.devices.changes import ChangeQueries
+from ghalla.devices.records import RecordHandler
 from ghalla.inventory import sync as inventory
 from ghalla.purchasing import sync as purchasing
 from ghalla.sales import sync as sales
@@ -24,12 +23,12 @@ HANDLERS_BY_TYPE: dict[str, RecordHandler[Any]] = {
     )
 }
 
-CHANGE_SELECTORS: dict[str, Callable[[Device], ChangeQueries]] = {
-    "stores": devices.select_changes,
-    "zatca": zatca.select_changes,
-    "catalog": catalog.select_changes,
-    "inventory": inventory.select_changes,
-    "purchasing": purchasing.select_changes,
+QUERIES_BY_DOMAIN: dict[str, ChangeQueries] = {
+    "stores": devices.CHANGE_QUERIES,
+    "zatca": zatca.CHANGE_QUERIES,
+    "catalog": catalog.CHANGE_QUERIES,
+    "inventory": inventory.CHANGE_QUERIES,
+    "purchasing": purchasing.CHANGE_QUERIES,
 }
 
 

@@ -4,8 +4,8 @@ from typing import Any
 
 from sqlalchemy import select
 
-from ghalla.devices.models import Device
-from ghalla.devices.records import ChangeQueries, RecordContext, RecordHandler, apply_each
+from ghalla.devices.changes import DEVICE_ID, ChangeQueries
+from ghalla.devices.records import RecordContext, RecordHandler, apply_each
 from ghalla.schemas import Schema
 from ghalla.stores.audit import AuditAction
 from ghalla.stores.permissions import Permission
@@ -40,5 +40,6 @@ class ZatcaChanges(Schema):
     document_states: list[DocumentState]
 
 
-def select_changes(device: Device) -> ChangeQueries:
-    return {"document_states": select(Submission).filter_by(device_id=device.id)}
+CHANGE_QUERIES: ChangeQueries = {
+    "document_states": select(Submission).filter_by(device_id=DEVICE_ID)
+}

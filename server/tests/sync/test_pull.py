@@ -1,7 +1,7 @@
 from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
-from ghalla.sync import pull
+from ghalla.sync import changed_rows
 from tests.support.shop import Shop
 
 
@@ -36,7 +36,7 @@ def test_pull_is_paged(device, monkeypatch):
     device.pull_page()
     for _ in range(5):
         device.add_product()
-    monkeypatch.setattr(pull, "PAGE_SIZE", 2)
+    monkeypatch.setattr(changed_rows, "PAGE_SIZE", 2)
     assert [len(pull_product_ids(device)) for _ in range(3)] == [2, 2, 1]
 
 
