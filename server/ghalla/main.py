@@ -19,6 +19,7 @@ from ghalla.errors import ErrorResponse, install_error_handlers
 from ghalla.health import router as health_router
 from ghalla.inventory.router import router as inventory_router
 from ghalla.purchasing.router import router as purchasing_router
+from ghalla.recovery.router import router as recovery_router
 from ghalla.reports.router import router as reports_router
 from ghalla.sales.router import router as sales_router
 from ghalla.stores.router import router as stores_router
@@ -37,6 +38,7 @@ ROUTERS = (
     stores_router,
     devices_router,
     zatca_router,
+    recovery_router,
     catalog_router,
     importing_router,
     inventory_router,

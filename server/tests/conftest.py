@@ -1,14 +1,11 @@
 """Tests commit to a real PostgreSQL database. Each one works in a store of its own."""
 
 import pytest
-from fastapi.testclient import TestClient
 
 from dev.databases import create_temporary_database
-from dev.fake_senders import FakeSender
-from dev.fake_zatca import FakeZatcaClient
 from dev.settings import create_dev_settings
-from ghalla.main import create_app
-from tests.support.shop import Server, Shop
+from tests.support.servers import open_server
+from tests.support.shop import Shop
 
 
 @pytest.fixture(scope="session")
@@ -19,10 +16,8 @@ def settings():
 
 @pytest.fixture(scope="session")
 def server(settings):
-    sender = FakeSender()
-    app = create_app(settings, sender, sender, FakeZatcaClient())
-    with TestClient(app) as client:
-        yield Server(client, sender, app.state.session_factory)
+    with open_server(settings) as server:
+        yield server
 
 
 @pytest.fixture

@@ -6,6 +6,7 @@ import { requireValue } from '@/shared/utils/errors';
 
 import { findDevice, findDeviceSecret, saveDevice } from '../repositories/deviceRepository';
 import { saveMember } from '../repositories/memberRepository';
+import { exchangeRecoveryToken } from './recoveryToken';
 
 /** A user who has entered a correct code. Nothing about them is stored on this install yet. */
 export interface VerifiedUser {
@@ -20,15 +21,15 @@ export async function requestSignInCode({ platform }: ServiceContext, contact: s
   return (await readData(createApiClient(platform).POST('/auth/request', { body: { contact } }))).contact;
 }
 
-export async function verifySignInCode(
-  { platform }: ServiceContext,
-  body: Schemas['VerifyRequest']
-): Promise<VerifiedUser> {
+export async function verifySignInCode(context: ServiceContext, body: Schemas['VerifyRequest']): Promise<VerifiedUser> {
+  const { platform } = context;
   const response = await readData(createApiClient(platform).POST('/auth/verify', { body }));
   const tokens = { sessionToken: response.session_token, refreshToken: response.refresh_token };
   const api = createApiClient(platform, {
     authorizeRequest: (request, sendRequest) => sendRequest(addBearerToken(request, tokens)),
   });
+  // The user's membership can be among the rows that a restored server lacks.
+  await exchangeRecoveryToken(context, api);
   return { account: await readData(api.GET('/account')), tokens, api };
 }
 
@@ -64,10 +65,12 @@ function revokeLogin({ platform }: ServiceContext, { refreshToken }: Login): voi
 }
 
 /** A registered device admits only members of its branch, which the server checks here. */
-async function bindToDevice({ database, platform }: ServiceContext, { api, account }: VerifiedUser): Promise<void> {
+async function bindToDevice(context: ServiceContext, { api, account }: VerifiedUser): Promise<void> {
+  const { database, platform } = context;
   const device = findDevice(database);
   if (!device) return;
   const body = { device_id: device.id, secret: findDeviceSecret(platform, device.id) };
   saveDevice(database, await readData(api.POST('/devices/bind', { body })));
   saveMember(database, requireValue(account.membership, 'the membership').member);
+  await exchangeRecoveryToken(context, api);
 }

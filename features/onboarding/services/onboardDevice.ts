@@ -1,6 +1,7 @@
 import { equalBytes } from '@noble/curves/utils.js';
 
 import { getDevice } from '@/features/auth/repositories/deviceRepository';
+import { exchangeRecoveryToken } from '@/features/auth/services/recoveryToken';
 import { findChain } from '@/features/invoicing/repositories/chainRepository';
 import { parseCertificate } from '@/features/invoicing/services/certificate';
 import { buildCsr, encodeCsrAsPem } from '@/features/invoicing/services/csr';
@@ -57,7 +58,12 @@ async function obtainCertificate(context: ServiceContext, csrPath: CsrPath, otp:
   const attempt = { otp, privateKey: findInterruptedAttempt(context)?.privateKey ?? generatePrivateKey(platform) };
   const previousKeyId = findChain(database)?.keyId;
   try {
-    installCertificate(context, await requestCertificate(context, csrPath, attempt), attempt.privateKey);
+    // A restored server must regain the earlier certificates first, so that the new one is its latest.
+    await exchangeRecoveryToken(context, context.api);
+    const certificate = await requestCertificate(context, csrPath, attempt);
+    // No sale is signed with a certificate that the token lacks.
+    await exchangeRecoveryToken(context, context.api);
+    installCertificate(context, certificate, attempt.privateKey);
   } catch (error) {
     if (hasErrorCode(error, ...REFUSAL_CODES)) await deleteAttempt(platform, deviceId);
     throw error;

@@ -1,5 +1,6 @@
 import { findDevice, saveDevice } from '@/features/auth/repositories/deviceRepository';
 import { saveMember } from '@/features/auth/repositories/memberRepository';
+import { setRecoveryTokenStale } from '@/features/auth/repositories/recoveryTokenRepository';
 import { removeRevokedLogins } from '@/features/auth/services/enrollment';
 import type { PullPage } from '@/shared/api/types';
 import type { ServiceContext } from '@/shared/context/ServiceContext';
@@ -15,5 +16,6 @@ export function applyStoreChanges(context: ServiceContext, page: PullPage): void
   branches.forEach(branch => saveBranch(database, branch));
   members.forEach(member => saveMember(database, member));
   saveDevice(database, page.device);
+  if (stores.length + branches.length + members.length > 0) setRecoveryTokenStale(database, true);
   if (members.length > 0) void removeRevokedLogins(context);
 }

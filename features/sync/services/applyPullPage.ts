@@ -1,3 +1,4 @@
+import { setRecoveryTokenStale } from '@/features/auth/repositories/recoveryTokenRepository';
 import { applyCatalogChanges } from '@/features/catalog/services/applyCatalogChanges';
 import { applyInventoryChanges } from '@/features/inventory/services/applyInventoryChanges';
 import { markDecisionsForUpload } from '@/features/invoicing/repositories/documentRepository';
@@ -23,6 +24,7 @@ export function applyPullPage(context: ServiceContext, page: PullPage): void {
     if (isNewEpoch) {
       requeueRecords(database, 'acknowledged');
       markDecisionsForUpload(database);
+      setRecoveryTokenStale(database, true);
     }
     saveSyncState(database, {
       cursor: page.cursor,

@@ -1,3 +1,4 @@
+import { exchangeStaleRecoveryToken } from '@/features/auth/services/recoveryToken';
 import { uploadPriorDecisions } from '@/features/invoicing/services/priorDecisions';
 import { LONG_REQUEST_TIMEOUT_MS, readData } from '@/shared/api/client';
 import { hasErrorCode } from '@/shared/api/errors';
@@ -8,6 +9,7 @@ import { listPendingRecords, saveRecordResult } from '@/shared/database/outbox';
 import { findSyncState, saveSyncState } from '@/shared/database/syncState';
 import { decodeInstant } from '@/shared/utils/dates';
 import { requireValue } from '@/shared/utils/errors';
+import { createTaskQueue } from '@/shared/utils/taskQueue';
 
 import { applyPullPage } from './applyPullPage';
 import { pruneHistory } from './pruneHistory';
@@ -18,14 +20,11 @@ const MAX_BATCH_SIZE = 100;
 /** Far below the server's limit on a body. */
 const MAX_BATCH_CHARACTERS = 1_500_000;
 
-const lastCyclesByDatabase = new WeakMap<Database, Promise<void>>();
+const enqueueCycle = createTaskQueue();
 
 /** Pushes every pending record, then pulls. A cycle starts after the previous one has ended. */
 export function runSyncCycle(context: ServiceContext): Promise<void> {
-  const previousCycle = lastCyclesByDatabase.get(context.database) ?? Promise.resolve();
-  const cycle = Promise.allSettled([previousCycle]).then(() => exchangeRecords(context));
-  lastCyclesByDatabase.set(context.database, cycle);
-  return cycle;
+  return enqueueCycle(context.database, () => exchangeRecords(context));
 }
 
 async function exchangeRecords(context: ServiceContext): Promise<void> {
@@ -45,8 +44,10 @@ async function exchangeRecords(context: ServiceContext): Promise<void> {
   }
 }
 
-async function pushPendingRecords({ database, session }: ServiceContext, userId: string): Promise<void> {
+async function pushPendingRecords(context: ServiceContext, userId: string): Promise<void> {
+  const { database, session } = context;
   const api = session.createApi({ userId, timeoutMs: LONG_REQUEST_TIMEOUT_MS });
+  await exchangeStaleRecoveryToken(context, api);
   await uploadPriorDecisions(database, api);
   for (let batchSize = INITIAL_BATCH_SIZE; ; batchSize = Math.min(2 * batchSize, MAX_BATCH_SIZE)) {
     const records = selectBatch(database, batchSize);
@@ -97,6 +98,8 @@ async function pullChanges(context: ServiceContext, userId: string): Promise<voi
     const since = findSyncState(context.database)?.cursor;
     const page = await readData(api.GET('/sync/pull', { params: { query: { since } } }));
     applyPullPage(context, page);
-    if (!page.has_more) return pruneHistory(context.database, decodeInstant(page.server_time));
+    if (page.has_more) continue;
+    pruneHistory(context.database, decodeInstant(page.server_time));
+    return exchangeStaleRecoveryToken(context, api);
   }
 }

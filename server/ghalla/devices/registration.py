@@ -66,10 +66,14 @@ def audit_device_action(caller: Caller, device: Device, action: AuditAction) -> 
     )
 
 
+def is_device_secret(secret: str, secret_hash: str) -> bool:
+    return hmac.compare_digest(secret_hash, hash_token(secret))
+
+
 def _is_secret_accepted(device: Device, secret: str | None) -> bool:
     if secret is None:
         return device.retired_at is not None
-    return hmac.compare_digest(device.secret_hash, hash_token(secret))
+    return is_device_secret(secret, device.secret_hash)
 
 
 def _enroll_caller(caller: Caller, device: Device) -> None:

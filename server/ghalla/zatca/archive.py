@@ -9,16 +9,16 @@ from ghalla.clock import get_current_time
 from ghalla.devices.models import FlagCode
 from ghalla.devices.records import RecordContext
 from ghalla.errors import InvalidInputError
+from ghalla.zatca.credentials import list_production_csids
 from ghalla.zatca.issue_time import compute_effective_time, is_future_dated
-from ghalla.zatca.models import Csid, CsidType, Document, Submission, ZatcaState
+from ghalla.zatca.models import Csid, Document, Submission, ZatcaState
 from ghalla.zatca.reporting_queue import activate_queue
 from ghalla.zatca.verification import VerifiedDocument, verify_document
 
 
 def load_production_csids(context: RecordContext) -> dict[str, Csid]:
     """Return those of the pushing device, by certificate."""
-    statement = select(Csid).filter_by(device_id=context.device.id, type=CsidType.PRODUCTION)
-    csids = context.session.scalars(statement.order_by(Csid.issue_index))
+    csids = list_production_csids(context.session, context.device.id)
     return {csid.certificate: csid for csid in csids}
 
 

@@ -45,7 +45,8 @@ class Csid(StoreRow):
     """Orders the certificates of a device, whatever the clocks of the servers."""
     type: Mapped[CsidType]
     certificate: Mapped[str]
-    encrypted_secret: Mapped[bytes]
+    encrypted_secret: Mapped[bytes | None]
+    """None if the row was restored from a device's recovery token."""
     request_id: Mapped[str]
     is_renewal: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime] = mapped_column(default=get_current_time)

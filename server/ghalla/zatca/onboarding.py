@@ -21,12 +21,16 @@ from ghalla.stores.access import DeviceManager
 from ghalla.stores.audit import AuditAction
 from ghalla.stores.versioning import lock_store
 from ghalla.zatca.client import Credentials, CurrentZatcaClient, ZatcaRefusedError
-from ghalla.zatca.credentials import decrypt_credentials, encrypt_credentials, find_latest_csid
+from ghalla.zatca.credentials import (
+    decrypt_credentials,
+    encrypt_credentials,
+    find_latest_csid,
+    mark_onboarded,
+)
 from ghalla.zatca.models import Csid, CsidType, ReportingFault
 from ghalla.zatca.renewal import find_renewable_csid
 from ghalla.zatca.verification import (
     VerifiedDocument,
-    load_certificate,
     load_public_key,
     verify_document,
 )
@@ -117,9 +121,7 @@ class DeviceOnboarding:
         csid = encrypt_credentials(self.settings, self.device, csid_type, credentials)
         self.caller.session.add(csid)
         if csid_type is CsidType.PRODUCTION:
-            self.device.egs_status = EgsStatus.ONBOARDED
-            certificate = load_certificate(credentials.certificate)
-            self.device.certificate_expires_at = certificate.not_valid_after_utc
+            mark_onboarded(self.device, credentials.certificate)
             audit_device_action(self.caller, self.device, AuditAction.DEVICE_ONBOARDED)
         return csid
 

@@ -67,6 +67,9 @@ ROUTES = {
     "POST /devices/bind": Route(
         "cashier", Scope.BRANCH, {"device_id": "{till_id}", "secret": "{till_secret}"}
     ),
+    "POST /devices/recovery-token": Route(
+        "user", Scope.CALLER, {"device_id": "{till_id}", "secret": "{till_secret}", "token": None}
+    ),
     "GET /device-labels": Route("manager", Scope.BRANCH),
     "PUT /devices/{device_id}": Route("owner", Scope.STORE, {"label": "{label}"}),
     "POST /devices/{device_id}/retire": Route("owner", Scope.STORE),

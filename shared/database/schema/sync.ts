@@ -36,3 +36,10 @@ export const syncState = sqliteTable('sync_state', {
   /** From the first page of a new epoch until the records that it requeued have been pushed. */
   isReplaying: integer({ mode: 'boolean' }).notNull().default(false),
 });
+
+/** What the server needs to accept this device's records if it is restored from a backup that lacks the device. */
+export const recoveryTokens = sqliteTable('recovery_tokens', {
+  deviceId: text().primaryKey(),
+  isStale: integer({ mode: 'boolean' }).notNull().default(true),
+  token: text().notNull(),
+});
