@@ -1,6 +1,8 @@
+import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Database } from './database';
+import { decodeRows } from './decodeRows';
 import { inJsonArray } from './inJsonArray';
 
 interface CacheState<Row> {
@@ -26,7 +28,8 @@ export class RowCache<Table extends SQLiteTable, Row = Table['$inferSelect']> {
     if (state?.staleKeys.size === 0) return state.rows;
     const rows = new Map(state?.rows);
     const condition = state && inJsonArray(this.keyColumn, [...state.staleKeys]);
-    const freshRows = database.select().from<SQLiteTable>(this.table).where(condition).all() as Row[];
+    const query = database.select().from<SQLiteTable>(this.table).where(condition);
+    const freshRows = decodeRows(getTableColumns<SQLiteTable>(this.table), query.values()) as Row[];
     for (const row of freshRows) rows.set(this.getKey(row), row);
     this.statesByDatabase.set(database, { revision: this.getRevision(database), rows, staleKeys: new Set() });
     return rows;

@@ -2,6 +2,7 @@
 import { and, desc, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
 
 import type { Database } from '@/shared/database/database';
+import { decodeRows } from '@/shared/database/decodeRows';
 import { purchaseLines, purchases } from '@/shared/database/schema/purchasing';
 import type { Instant } from '@/shared/utils/dates';
 
@@ -9,6 +10,11 @@ import type { PurchaseLine, VatMode } from './purchaseRepository';
 
 export type ReceivedLine = PurchaseLine & { vatMode: VatMode; receivedAt: Instant };
 
+const LINE_COLUMNS = {
+  ...getTableColumns(purchaseLines),
+  vatMode: purchases.vatMode,
+  receivedAt: purchases.receivedAt,
+};
 const LATEST_RECEIVED_AT = sql<Instant>`max(${purchases.receivedAt})`;
 const EARLIEST_RECEIVED_AT = sql<Instant>`min(${purchases.receivedAt})`;
 
@@ -30,12 +36,13 @@ export function listFirstLinesSince(database: Database, instant: Instant): Recei
 
 /** With a single min() or max() in `receivedAt`, SQLite takes the other columns from the row that has that value. */
 function listLinePerProduct(database: Database, receivedAt: SQL<Instant>, condition?: SQL): ReceivedLine[] {
-  return database
-    .select({ ...getTableColumns(purchaseLines), vatMode: purchases.vatMode, receivedAt })
+  const rows = database
+    .select({ ...LINE_COLUMNS, receivedAt })
     .from(purchaseLines)
     .innerJoin(purchases, eq(purchases.id, purchaseLines.purchaseId))
     .where(and(eq(purchases.status, 'received'), condition))
     .groupBy(purchaseLines.productId)
     .orderBy(desc(receivedAt), purchaseLines.lineIndex)
-    .all();
+    .values();
+  return decodeRows(LINE_COLUMNS, rows) as ReceivedLine[];
 }
