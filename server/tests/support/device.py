@@ -119,6 +119,10 @@ class DeviceClient:
         self.cursor = page["cursor"]
         return page
 
+    def pull_all_pages(self):
+        while self.pull_page()["has_more"]:
+            pass
+
     def add_product(self, **overrides):
         product = build_product(**overrides)
         self.apply_records(self.build_record("product", product))
