@@ -32,6 +32,14 @@ def match_branches(branch_column: InstrumentedAttribute[UUID]) -> ColumnElement[
     return branch_column == any_(bindparam("branch_ids", type_=ARRAY(Uuid)))
 
 
+def match_scope(
+    branch_column: InstrumentedAttribute[UUID], date_column: InstrumentedAttribute[Any]
+) -> ColumnElement[bool]:
+    """Match the branches and dates of ReportScope.build_parameters."""
+    is_in_period = date_column.between(bindparam("start_date"), bindparam("end_date"))
+    return match_branches(branch_column) & is_in_period
+
+
 def sum_column(column: InstrumentedAttribute[Any]) -> Label[Any]:
     """Return the sum of column under its own name, as zero when no row matches."""
     return func.coalesce(func.sum(column), 0).label(column.key)

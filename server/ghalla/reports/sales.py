@@ -12,7 +12,7 @@ from ghalla.clock import get_current_time
 from ghalla.money import ZERO
 from ghalla.reports.models import SalesRollup
 from ghalla.reports.periods import get_previous_period, get_saudi_midnight, list_dates
-from ghalla.reports.queries import match_branches, sum_column
+from ghalla.reports.queries import match_scope, sum_column
 from ghalla.reports.schemas import (
     ChartInterval,
     ChartPoint,
@@ -29,10 +29,7 @@ DEFAULT_CHART_HOURS = (7, 22)
 MAX_DAILY_POINT_COUNT = 62
 
 SALES_SUMS = [sum_column(getattr(SalesRollup, name)) for name in SalesTotals.model_fields]
-# _build_parameters has the values of the parameters.
-IS_IN_SCOPE = match_branches(SalesRollup.branch_id) & SalesRollup.business_date.between(
-    bindparam("start_date"), bindparam("end_date")
-)
+IS_IN_SCOPE = match_scope(SalesRollup.branch_id, SalesRollup.business_date)
 SELECT_TOTALS = select(*SALES_SUMS).where(IS_IN_SCOPE)
 SELECT_NET_SALES = select(func.sum(SalesRollup.net_sales)).where(IS_IN_SCOPE)
 SELECT_NET_SALES_BEFORE = SELECT_NET_SALES.where(SalesRollup.hour_start < bindparam("cutoff"))
@@ -44,7 +41,7 @@ CHART_KEYS: dict[ChartInterval, SQLColumnExpression[Any]] = {
 
 
 def sum_sales(scope: ReportScope) -> SalesTotals:
-    row = scope.session.execute(SELECT_TOTALS, _build_parameters(scope)).one()
+    row = scope.session.execute(SELECT_TOTALS, scope.build_parameters()).one()
     return SalesTotals.model_validate(row)
 
 
@@ -77,7 +74,7 @@ def compare_with_previous_period(scope: ReportScope) -> SalesComparison:
 
 
 def _sum_net_sales(scope: ReportScope, elapsed_time: timedelta | None) -> Decimal:
-    parameters = _build_parameters(scope)
+    parameters = scope.build_parameters()
     if elapsed_time is None:
         return scope.session.scalar(SELECT_NET_SALES, parameters) or ZERO
     cutoff = get_saudi_midnight(scope.start_date) + elapsed_time
@@ -94,7 +91,7 @@ def _build_hourly_chart(scope: ReportScope) -> SalesChart:
 
 
 def _group_sales(scope: ReportScope, interval: ChartInterval) -> dict[Any, Row[Any, Any, Any]]:
-    rows = scope.session.execute(_select_chart_rows(interval), _build_parameters(scope))
+    rows = scope.session.execute(_select_chart_rows(interval), scope.build_parameters())
     return {row.key: row for row in rows}
 
 
@@ -102,14 +99,6 @@ def _group_sales(scope: ReportScope, interval: ChartInterval) -> dict[Any, Row[A
 def _select_chart_rows(interval: ChartInterval) -> Select[Any, Any, Any]:
     sums = sum_column(SalesRollup.net_sales), sum_column(SalesRollup.invoice_count)
     return select(CHART_KEYS[interval].label("key"), *sums).where(IS_IN_SCOPE).group_by("key")
-
-
-def _build_parameters(scope: ReportScope) -> dict[str, object]:
-    return {
-        "branch_ids": scope.branch_ids,
-        "start_date": scope.start_date,
-        "end_date": scope.end_date,
-    }
 
 
 def _build_point(starts_at: datetime, row: Row[Any, Any, Any] | None) -> ChartPoint:

@@ -2,11 +2,11 @@
 
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
-from typing import Any, TypedDict
+from typing import TypedDict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, func, select
-from sqlalchemy.orm import InstrumentedAttribute, Session
+from sqlalchemy import bindparam, func, select
+from sqlalchemy.orm import Session
 
 from ghalla.clock import get_current_time
 from ghalla.devices.models import Device
@@ -47,11 +47,12 @@ class ReportScope:
     start_date: date
     end_date: date
 
-    def match_rows(
-        self, branch_column: InstrumentedAttribute[UUID], date_column: InstrumentedAttribute[Any]
-    ) -> ColumnElement[bool]:
-        is_in_period = date_column.between(self.start_date, self.end_date)
-        return branch_column.in_(self.branch_ids) & is_in_period
+    def build_parameters(self) -> dict[str, object]:
+        return {
+            "branch_ids": self.branch_ids,
+            "start_date": self.start_date,
+            "end_date": self.end_date,
+        }
 
     def build_header(self) -> PeriodHeader:
         day_start_offset = timedelta(hours=self.store.business_day_start_hour)

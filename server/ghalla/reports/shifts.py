@@ -10,7 +10,7 @@ from sqlalchemy.orm import Bundle
 from ghalla.devices.models import Device
 from ghalla.reports.models import SalesRollup
 from ghalla.reports.periods import ONE_DAY
-from ghalla.reports.queries import AnySelect, sum_column
+from ghalla.reports.queries import AnySelect, match_scope, sum_column
 from ghalla.reports.sales import SALES_SUMS
 from ghalla.reports.schemas import ReportShift, ShiftDay, ShiftsReport
 from ghalla.reports.scope import ReportScope
@@ -25,11 +25,13 @@ def build_shifts_report(scope: ReportScope) -> ShiftsReport:
     next_end_date = scope.session.scalar(
         _filter_shifts(select(Shift.business_date).distinct(), scope)
         .offset(PAGE_DAY_COUNT)
-        .limit(1)
+        .limit(1),
+        scope.build_parameters(),
     )
     page_scope = replace(scope, start_date=next_end_date + ONE_DAY) if next_end_date else scope
     rows = scope.session.execute(
-        _filter_shifts(_select_shifts(), page_scope).order_by(Shift.opened_at.desc(), Shift.id)
+        _filter_shifts(_select_shifts(), scope).order_by(Shift.opened_at.desc(), Shift.id),
+        page_scope.build_parameters(),
     )
     days = [
         ShiftDay(business_date=day, shifts=[ReportShift.model_validate(row) for row in day_rows])
@@ -40,7 +42,7 @@ def build_shifts_report(scope: ReportScope) -> ShiftsReport:
 
 def _filter_shifts(statement: AnySelect, scope: ReportScope) -> AnySelect:
     return statement.where(
-        Shift.store_id == scope.store.id, scope.match_rows(Shift.branch_id, Shift.business_date)
+        Shift.store_id == scope.store.id, match_scope(Shift.branch_id, Shift.business_date)
     ).order_by(Shift.business_date.desc())
 
 

@@ -5,7 +5,7 @@ from sqlalchemy import ColumnElement, func, select
 from ghalla.purchasing.models import Purchase, PurchaseStatus, VatMode
 from ghalla.reports.models import SalesRollup
 from ghalla.reports.periods import ONE_DAY, get_saudi_midnight
-from ghalla.reports.queries import sum_column
+from ghalla.reports.queries import match_scope, sum_column
 from ghalla.reports.sales import SALES_SUMS
 from ghalla.reports.schemas import VatReport, VatTotals
 from ghalla.reports.scope import ReportScope
@@ -34,7 +34,8 @@ def _sum_documents(scope: ReportScope) -> tuple[VatTotals, VatTotals]:
             *SALES_SUMS,
             sum_column(SalesRollup.invoice_vat),
             sum_column(SalesRollup.credit_note_vat),
-        ).where(scope.match_rows(SalesRollup.branch_id, SalesRollup.issue_date))
+        ).where(match_scope(SalesRollup.branch_id, SalesRollup.issue_date)),
+        scope.build_parameters(),
     ).one()
     credited_total = row.returns + row.voids
     invoiced_total = row.net_sales + credited_total

@@ -10,7 +10,7 @@ from ghalla.inventory.models import WasteReason
 from ghalla.money import ZERO
 from ghalla.purchasing.models import Purchase, PurchaseLine, PurchaseStatus
 from ghalla.reports.models import WasteRollup
-from ghalla.reports.queries import select_with_product, sum_column
+from ghalla.reports.queries import match_scope, select_with_product, sum_column
 from ghalla.reports.schemas import ProductWaste, ReasonCost, ReasonWaste, ReportProduct, WasteReport
 from ghalla.reports.scope import ReportScope
 
@@ -37,7 +37,7 @@ def _list_product_waste(
     keys = (WasteRollup.product_id, WasteRollup.reason)
     entries = (
         select(*keys, sum_column(WasteRollup.quantity), sum_column(WasteRollup.cost))
-        .where(scope.match_rows(WasteRollup.branch_id, WasteRollup.business_date))
+        .where(match_scope(WasteRollup.branch_id, WasteRollup.business_date))
         .group_by(*keys)
         # An undone entry sums to zero.
         .having(func.sum(WasteRollup.quantity) != 0)
@@ -46,7 +46,8 @@ def _list_product_waste(
     rows = scope.session.execute(
         select_with_product(entries, scope.store.id).order_by(
             entries.c.product_id, entries.c.reason
-        )
+        ),
+        scope.build_parameters(),
     )
     products = []
     for product, product_rows in groupby(rows, key=lambda row: row.product):
@@ -70,8 +71,9 @@ def _sum_purchase_costs(scope: ReportScope) -> dict[UUID, Decimal]:
         .where(
             Purchase.store_id == scope.store.id,
             Purchase.status == PurchaseStatus.RECEIVED,
-            scope.match_rows(Purchase.branch_id, Purchase.business_date),
+            match_scope(Purchase.branch_id, Purchase.business_date),
         )
-        .group_by(PurchaseLine.product_id)
+        .group_by(PurchaseLine.product_id),
+        scope.build_parameters(),
     )
     return {row.product_id: row.cost for row in rows}
