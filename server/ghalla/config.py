@@ -18,7 +18,7 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(min_length=32)
-    """Keys the sign-in code hashes and encrypts refresh tokens and ZATCA API secrets."""
+    """Keys sign-in code hashes, and encrypts refresh and recovery tokens and ZATCA API secrets."""
     code_requests_per_contact: int = 5
     """Sign-in codes that one contact may request in 15 minutes."""
     code_requests_per_address: int = 60

@@ -1,5 +1,7 @@
 """A recovery token is an encrypted snapshot, which a device keeps for the case of a restore."""
 
+from typing import TypeVar
+
 import structlog
 from cryptography.fernet import Fernet, InvalidToken
 from sqlalchemy.orm import Session
@@ -15,6 +17,8 @@ from ghalla.stores.models import StoreVersion
 
 KEY_PURPOSE = b"recovery-tokens"
 
+DeviceT = TypeVar("DeviceT", Device, DeviceSnapshot)
+
 logger = structlog.get_logger()
 
 
@@ -23,11 +27,10 @@ def exchange_token(session: Session, settings: Settings, request: RecoveryReques
     cipher = settings.create_cipher(KEY_PURPOSE)
     snapshot = _decrypt_snapshot(cipher, request)
     if snapshot and _precedes_restore(session, snapshot):
-        _check_identity(snapshot.device, request)
+        _authenticate_device(snapshot.device, request)
         restore_lost_rows(session, snapshot)
-    _check_identity(session.get(Device, request.device_id), request)
-    current_snapshot = read_snapshot(session, session.get_one(Device, request.device_id))
-    return cipher.encrypt(current_snapshot.model_dump_json().encode()).decode()
+    device = _authenticate_device(session.get(Device, request.device_id), request)
+    return cipher.encrypt(read_snapshot(session, device).model_dump_json().encode()).decode()
 
 
 def _decrypt_snapshot(cipher: Fernet, request: RecoveryRequest) -> Snapshot | None:
@@ -46,8 +49,9 @@ def _precedes_restore(session: Session, snapshot: Snapshot) -> bool:
     return store_version is None or store_version.epoch != snapshot.epoch
 
 
-def _check_identity(device: Device | DeviceSnapshot | None, request: RecoveryRequest) -> None:
+def _authenticate_device(device: DeviceT | None, request: RecoveryRequest) -> DeviceT:
     if device is None or not is_device_secret(request.secret, device.secret_hash):
         raise ForbiddenError(
             "device_not_permitted", f"device_id={request.device_id} is unknown or secret is wrong"
         )
+    return device
